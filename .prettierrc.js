@@ -1,0 +1,4 @@
+module.exports = {
+  printWidth: 80,
+  singleQuote: true,
+};

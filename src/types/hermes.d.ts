@@ -1,0 +1,5 @@
+// Globals that Hermes provides and React Native's type declarations omit.
+
+declare class TextEncoder {
+  encode(text: string): Uint8Array;
+}
