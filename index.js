@@ -1,9 +1,12 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { createNativeAdapters } from './src/adapters/createNativeAdapters';
 
-AppRegistry.registerComponent(appName, () => App);
+const adapters = createNativeAdapters();
+
+function NativeApp() {
+  return <App adapters={adapters} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);

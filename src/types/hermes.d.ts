@@ -3,3 +3,6 @@
 declare class TextEncoder {
   encode(text: string): Uint8Array;
 }
+
+declare function atob(base64: string): string;
+declare function btoa(byteString: string): string;
