@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { opacity, sizes } from '../theme/tokens';
+
+interface TouchTargetProps extends PressableProps {
+  /** The accessible name. It starts with the visible label. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: named, at least 48 × 48, with a pressed state. */
+export function TouchTarget({
+  label,
+  style,
+  ...pressableProps
+}: TouchTargetProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+  pressed: { opacity: opacity.pressed },
+});

@@ -1,0 +1,93 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { createStyleHook, useAppTheme } from '../../hooks/useAppTheme';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import { IconButton } from '../ActionButton';
+import { EntranceView } from '../EntranceView';
+import { FeedbackHost } from '../feedback/FeedbackHost';
+import { Column, Row } from '../Flex';
+import { SecondaryText, Typography } from '../Typography';
+import { BottomInset, InsetView } from './InsetView';
+import { ScrollBody } from './ScrollBody';
+
+interface SheetLayoutProps {
+  title: string;
+  onClose: () => void;
+  subtitle?: ReactNode;
+  action?: ReactNode;
+  /** Stays visible below the content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet above a dimmed screen. Its content scrolls. */
+export function SheetLayout({
+  title,
+  subtitle,
+  action,
+  footer,
+  onClose,
+  children,
+}: PropsWithChildren<SheetLayoutProps>): ReactNode {
+  const { isNarrow } = useAppTheme();
+  const styles = useStyles();
+  const subtitleText = subtitle ? (
+    <SecondaryText>{subtitle}</SecondaryText>
+  ) : null;
+
+  return (
+    <InsetView background="scrim">
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <EntranceView
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        style={styles.sheet}
+      >
+        <View style={styles.header}>
+          <Row gap="xs">
+            <Column fill>
+              <Typography variant="subtitle">{title}</Typography>
+              {!isNarrow && subtitleText}
+            </Column>
+            {action}
+            <IconButton
+              label="Close"
+              icon="close"
+              variant="muted"
+              onPress={onClose}
+            />
+          </Row>
+          {isNarrow && subtitleText}
+        </View>
+        <ScrollBody>{children}</ScrollBody>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <BottomInset />
+      </EntranceView>
+      <FeedbackHost toastEdge="top" />
+    </InsetView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, screenMargin }) => ({
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.formWidth,
+    maxHeight: '96%',
+    marginTop: 'auto',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  header: {
+    paddingHorizontal: screenMargin,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  footer: { paddingHorizontal: screenMargin, paddingBottom: spacing.lg },
+}));
