@@ -70,6 +70,11 @@ module.exports = [
     },
   },
   {
+    // `const Name = observer(function Name() {})` is MobX's documented form.
+    files: ['src/**/*.tsx'],
+    rules: { '@typescript-eslint/no-shadow': 'off' },
+  },
+  {
     files: ['src/domain/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', 'mobx*'] }],

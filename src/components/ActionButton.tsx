@@ -100,7 +100,8 @@ export function IconButton({
   icon,
   variant = 'plain',
   style,
-}: ButtonProps & { icon: IconName }): ReactNode {
+  children,
+}: ButtonProps & { icon: IconName; children?: ReactNode }): ReactNode {
   const buttonColors = BUTTON_COLORS[variant];
   const surfaceStyle = useSurfaceStyle(buttonColors);
   return (
@@ -110,6 +111,7 @@ export function IconButton({
       style={[styles.button, surfaceStyle, style]}
     >
       <Icon name={icon} size="large" color={buttonColors.text} />
+      {children}
     </TouchTarget>
   );
 }

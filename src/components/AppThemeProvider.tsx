@@ -11,12 +11,12 @@ export const AppThemeProvider = observer(function AppThemeProvider({
 }: PropsWithChildren): ReactNode {
   const { appearance, textSize } = useAppStore().preferences.values;
   const systemAppearance = useColorScheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isDark =
     (appearance === 'system' ? systemAppearance : appearance) === 'dark';
   const theme = useMemo(
-    () => buildTheme({ isDark, textSize, width, fontScale }),
-    [isDark, textSize, width, fontScale],
+    () => buildTheme({ isDark, textSize, width, height, fontScale }),
+    [isDark, textSize, width, height, fontScale],
   );
 
   return (

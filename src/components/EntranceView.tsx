@@ -8,7 +8,10 @@ import {
 } from 'react-native';
 import { ANIMATION_MS, spacing } from '../theme/tokens';
 
-const useNativeDriver = Platform.select({ native: true, default: false });
+export const HAS_NATIVE_ANIMATIONS = Platform.select({
+  native: true,
+  default: false,
+});
 
 /** Slides its content up on mount, unless the system asks for reduced motion. */
 export function EntranceView({ style, ...viewProps }: ViewProps): ReactNode {
@@ -20,7 +23,7 @@ export function EntranceView({ style, ...viewProps }: ViewProps): ReactNode {
         toValue: 0,
         duration: isReduced ? 0 : ANIMATION_MS,
         easing: Easing.out(Easing.cubic),
-        useNativeDriver,
+        useNativeDriver: HAS_NATIVE_ANIMATIONS,
       }).start();
     });
     return () => translateY.stopAnimation();

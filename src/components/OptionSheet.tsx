@@ -18,7 +18,7 @@ export interface SheetOption<Value> {
 interface OptionSheetProps<Value> {
   title: string;
   options: readonly SheetOption<Value>[];
-  value: Value;
+  value: Value | undefined;
   onSelect: (value: Value) => void;
   onClose: () => void;
   beforeOptions?: ReactNode;

@@ -29,7 +29,11 @@ export function getReadingWarning(life: DieLife): string | undefined {
 }
 
 /** Returns "about 11:40", "due now", "3 days of running" or WORN_OUT_WARNING. */
-export function formatRunOutEstimate(life: DieLife, now: Date): string {
+export function formatRunOutEstimate(
+  life: DieLife,
+  now: Date,
+  timePrefix = 'about',
+): string {
   if (life.mayBeWornOut) {
     return WORN_OUT_WARNING;
   }
@@ -38,7 +42,7 @@ export function formatRunOutEstimate(life: DieLife, now: Date): string {
   }
   return life.runOutMs <= now.getTime()
     ? 'due now'
-    : `about ${formatUpcomingTime(life.runOutMs, now)}`;
+    : `${timePrefix} ${formatUpcomingTime(life.runOutMs, now)}`;
 }
 
 /** Returns "read 25 min ago" or "no reading yet". */

@@ -1,25 +1,20 @@
-export interface WireMaterial {
-  name: string;
-  /** Absent when the wire is softer than the lower limit of the HRC scale. */
-  typicalHardnessHRC?: number;
-}
-
+/** The lower limit of the HRC scale, which softer wire is recorded as. */
 export const MIN_SCALE_HRC = 20;
 
-export const WIRE_MATERIALS: readonly WireMaterial[] = [
-  { name: '1008/1010 carbon steel' },
-  { name: '1018/1022 carbon steel' },
-  { name: '1035 carbon steel' },
-  { name: '4037 alloy steel' },
-  { name: '4140 alloy steel' },
-  { name: '302HQ stainless' },
-  { name: '304 stainless' },
-  { name: '304 quarter-hard', typicalHardnessHRC: 25 },
-  { name: '316 stainless' },
-  { name: '410 stainless' },
-  { name: '430 stainless' },
-  { name: 'A286 aged', typicalHardnessHRC: 30 },
-  { name: 'Ti-6Al-4V', typicalHardnessHRC: 36 },
-  { name: 'Brass' },
-  { name: 'Aluminium' },
+export const WIRE_MATERIALS = [
+  { name: '1008/1010 carbon steel', hardnessHRC: MIN_SCALE_HRC },
+  { name: '1018/1022 carbon steel', hardnessHRC: MIN_SCALE_HRC },
+  { name: '1035 carbon steel', hardnessHRC: MIN_SCALE_HRC },
+  { name: '4037 alloy steel', hardnessHRC: MIN_SCALE_HRC },
+  { name: '4140 alloy steel', hardnessHRC: MIN_SCALE_HRC },
+  { name: '302HQ stainless', hardnessHRC: MIN_SCALE_HRC },
+  { name: '304 stainless', hardnessHRC: MIN_SCALE_HRC },
+  { name: '304 quarter-hard', hardnessHRC: 25 },
+  { name: '316 stainless', hardnessHRC: MIN_SCALE_HRC },
+  { name: '410 stainless', hardnessHRC: MIN_SCALE_HRC },
+  { name: '430 stainless', hardnessHRC: MIN_SCALE_HRC },
+  { name: 'A286 aged', hardnessHRC: 30 },
+  { name: 'Ti-6Al-4V', hardnessHRC: 36 },
+  { name: 'Brass', hardnessHRC: MIN_SCALE_HRC },
+  { name: 'Aluminium', hardnessHRC: MIN_SCALE_HRC },
 ];

@@ -4,6 +4,8 @@ import { joinList } from '../utils/text';
 import { DAY_MIN, HOUR_MIN } from '../utils/timeUnits';
 import type { Shift } from './records';
 
+const SUGGESTED_LENGTH_MIN = 8 * HOUR_MIN;
+
 /** Converts "HH:mm" to minutes since midnight. */
 export function parseMinuteOfDay(clockTime: string): number {
   return Number(clockTime.slice(0, 2)) * HOUR_MIN + Number(clockTime.slice(3));
@@ -34,6 +36,10 @@ function countMinutesBetween(fromTime: string, toTime: string): number {
   return (difference + DAY_MIN) % DAY_MIN;
 }
 
+function containsTime(shift: Shift, clockTime: string): boolean {
+  return countMinutesBetween(shift.start, clockTime) < shift.lengthMin;
+}
+
 /** Returns the message that names the `otherShifts` that overlap `shift`. */
 export function findShiftConflict(
   shift: Shift,
@@ -41,8 +47,7 @@ export function findShiftConflict(
 ): string | undefined {
   const overlapping = otherShifts.filter(
     (other) =>
-      countMinutesBetween(shift.start, other.start) < shift.lengthMin ||
-      countMinutesBetween(other.start, shift.start) < other.lengthMin,
+      containsTime(shift, other.start) || containsTime(other, shift.start),
   );
   if (overlapping.length === 0) {
     return undefined;
@@ -54,12 +59,18 @@ export function findShiftConflict(
 /** Returns the intervals of the day that no member of `shifts` covers. */
 export function listShiftGaps(shifts: readonly Shift[]): Shift[] {
   return shifts
-    .map((shift) => {
-      const start = getShiftEnd(shift);
+    .map(getShiftEnd)
+    .filter((end) => !shifts.some((shift) => containsTime(shift, end)))
+    .map((start) => {
       const distances = shifts.map((other) =>
         countMinutesBetween(start, other.start),
       );
       return { start, lengthMin: Math.min(...distances) };
-    })
-    .filter((gap) => gap.lengthMin > 0);
+    });
+}
+
+/** Returns a shift in the first gap of `shifts` or, without one, at midnight. */
+export function suggestShift(shifts: readonly Shift[]): Shift {
+  const [gap = { start: '00:00', lengthMin: DAY_MIN }] = listShiftGaps(shifts);
+  return { ...gap, lengthMin: Math.min(gap.lengthMin, SUGGESTED_LENGTH_MIN) };
 }

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import type { Die, Reading } from '../domain/records';
+import type { Reading } from '../domain/records';
 import type { LoadStatus } from '../stores/RecordStore';
 import { useAppStore } from './useAppStore';
 
@@ -8,30 +8,31 @@ interface ReadingsResult {
   readings: readonly Reading[];
 }
 
-export interface DieReadings extends ReadingsResult {
+interface DieReadings extends ReadingsResult {
   reloadReadings: () => void;
 }
 
 /** Returns an active die's readings from memory, and loads a retired die's. */
-export function useDieReadings(die: Die): DieReadings {
+export function useDieReadings(dieId: string): DieReadings {
   const { records } = useAppStore();
+  const retiredDie = records.history.findRetiredDie(dieId);
   const [loaded, setLoaded] = useState<ReadingsResult>({
     status: 'loading',
     readings: [],
   });
 
   const reloadReadings = useCallback(() => {
-    if (die.status === 'retired') {
-      records.loadReadings([die.id]).then(
+    if (retiredDie) {
+      records.loadReadings([dieId]).then(
         (result) =>
-          setLoaded({ status: 'ready', readings: result.get(die.id) ?? [] }),
+          setLoaded({ status: 'ready', readings: result.get(dieId) ?? [] }),
         () => setLoaded({ status: 'failed', readings: [] }),
       );
     }
-  }, [die, records]);
+  }, [dieId, retiredDie, records]);
   useEffect(reloadReadings, [reloadReadings]);
 
-  const readings = records.readingsByDieId.get(die.id);
+  const readings = records.readingsByDieId.get(dieId);
   return readings
     ? { status: 'ready', readings, reloadReadings }
     : { ...loaded, reloadReadings };

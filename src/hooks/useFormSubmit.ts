@@ -3,9 +3,21 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { EventTimeError } from '../domain/eventTime';
 import { useGuardedAction } from './useGuardedAction';
 
+/** Shows the errors of `form` and resolves to null, or resolves to its output. */
+async function validateForm<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+): Promise<Output | null> {
+  let validOutput: Output | null = null;
+  await form.handleSubmit((output) => {
+    validOutput = output;
+  })();
+  return validOutput;
+}
+
 /**
- * Returns the submit handler of `form`. A failed `save` keeps the typed values,
- * and an EventTimeError is shown under `timeField`.
+ * Returns the submit handler of `form`. `save` runs after handleSubmit has
+ * finished, so it may reset the form. When it fails, the typed values stay, and
+ * an EventTimeError is shown under `timeField`.
  */
 export function useFormSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
@@ -15,9 +27,10 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   const navigation = useNavigation();
   const runAction = useGuardedAction();
 
-  const submitForm = form.handleSubmit(async (output) => {
+  const submitForm = async (): Promise<void> => {
     // A saved form still receives taps during its closing transition.
-    if (!navigation.isFocused()) {
+    const output = navigation.isFocused() ? await validateForm(form) : null;
+    if (output === null) {
       return;
     }
     try {
@@ -32,7 +45,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
         { shouldFocus: true },
       );
     }
-  });
+  };
 
   return () => runAction(submitForm);
 }

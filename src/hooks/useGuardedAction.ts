@@ -1,10 +1,7 @@
 import { useCallback, useRef } from 'react';
 import { useAppStore } from './useAppStore';
 
-type ActionRunner = (
-  action: () => Promise<unknown>,
-  failureText?: string,
-) => Promise<void>;
+type ActionRunner = (action: () => Promise<unknown>) => Promise<void>;
 
 /**
  * Returns a runner that ignores calls while an action is pending, so a double
@@ -15,7 +12,7 @@ export function useGuardedAction(): ActionRunner {
   const isPending = useRef(false);
 
   return useCallback(
-    async (action, failureText) => {
+    async (action) => {
       if (isPending.current) {
         return;
       }
@@ -23,7 +20,7 @@ export function useGuardedAction(): ActionRunner {
       try {
         await action();
       } catch (error) {
-        feedback.showError(error, failureText);
+        feedback.showError(error);
       } finally {
         isPending.current = false;
       }

@@ -77,6 +77,10 @@ export class ArchiveStore {
     return sumBy(months, (dies) => dies.length);
   }
 
+  get totalCount(): number {
+    return this.activeCount + this.retiredCount;
+  }
+
   /** Undefined for all stations, also when the chosen one no longer exists. */
   get selectedStation(): Station | undefined {
     return this.records.stations.find(({ id }) => id === this.stationId);
@@ -125,7 +129,7 @@ export class ArchiveStore {
 
   /** Clears every filter except the given `overrides`. The order stays. */
   resetFilters(
-    overrides: { states?: DieState[]; searchText?: string } = {},
+    overrides: { states?: readonly DieState[]; searchText?: string } = {},
   ): void {
     this.searchText = overrides.searchText ?? '';
     this.selectedStates = overrides.states ?? [];

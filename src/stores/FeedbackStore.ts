@@ -100,6 +100,16 @@ export class FeedbackStore {
     return choice === true;
   }
 
+  /** Resolves when the user has closed the message. */
+  async showMessage(title: string, message: string): Promise<void> {
+    await this.requestChoice({
+      title,
+      message,
+      choices: [],
+      cancelLabel: 'OK',
+    });
+  }
+
   closeDialog(choiceIndex: number | null): void {
     this.dialog?.resolve(choiceIndex);
     this.dialog = null;

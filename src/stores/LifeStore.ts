@@ -51,7 +51,7 @@ export class LifeStore {
   /** Most urgent first. */
   get snapshots(): DieSnapshot[] {
     return sortByUrgency(
-      this.records.activeDies.map((die) => this.getSnapshot(die)),
+      this.records.activeDies.map((die) => this.getCachedSnapshot(die)),
     );
   }
 
@@ -59,9 +59,9 @@ export class LifeStore {
     return calculateLineStatus(this.snapshots.map(({ life }) => life));
   }
 
-  findSnapshot(dieId: string): DieSnapshot | undefined {
-    const die = this.records.activeDies.find(({ id }) => id === dieId);
-    return die && this.getSnapshot(die);
+  /** Throws unless `dieId` is the id of an active die. */
+  getSnapshot(dieId: string): DieSnapshot {
+    return this.getCachedSnapshot(getById(this.records.activeDies, dieId));
   }
 
   /** A null `time` means now. */
@@ -78,7 +78,7 @@ export class LifeStore {
     return { shifts: this.records.settings.shifts, now: this.clock.getNow() };
   }
 
-  private getSnapshot(die: Die): DieSnapshot {
+  private getCachedSnapshot(die: Die): DieSnapshot {
     let snapshot = this.snapshotByDie.get(die);
     if (!snapshot) {
       snapshot = computed(() => this.calculateSnapshot(die), {

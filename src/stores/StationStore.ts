@@ -12,6 +12,8 @@ import { sortByKey } from '../utils/sorting';
 import type { ClockStore } from './ClockStore';
 import type { RecordStore } from './RecordStore';
 
+export type RateScope = 'newStations' | 'allStations';
+
 /** The stations, and the default rate that prefills new ones. */
 export class StationStore {
   constructor(
@@ -96,10 +98,7 @@ export class StationStore {
     });
   }
 
-  saveDefaultRate(
-    rate: StationRate,
-    scope: 'newStations' | 'allStations',
-  ): Promise<void> {
+  saveDefaultRate(rate: StationRate, scope: RateScope): Promise<void> {
     return this.records.runTransaction(() => {
       const { settings, stations } = this.records;
       return {

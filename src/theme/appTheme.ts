@@ -19,12 +19,14 @@ export interface AppTheme {
   isNarrow: boolean;
   isWide: boolean;
   isExtraWide: boolean;
+  isShort: boolean;
 }
 
 interface ThemeInput {
   isDark: boolean;
   textSize: Preferences['textSize'];
   width: number;
+  height: number;
   fontScale: number;
 }
 
@@ -32,6 +34,7 @@ export function buildTheme({
   isDark,
   textSize,
   width,
+  height,
   fontScale,
 }: ThemeInput): AppTheme {
   const textScale = TEXT_SCALES[textSize];
@@ -52,5 +55,6 @@ export function buildTheme({
     isNarrow: scaledWidth < breakpoints.narrow,
     isWide: scaledWidth >= breakpoints.wide,
     isExtraWide: scaledWidth >= breakpoints.extraWide,
+    isShort: height / scale < breakpoints.short,
   };
 }

@@ -38,16 +38,20 @@ export const iconSizes = {
 
 export const barHeights = { thin: 4, medium: 6, thick: 8, hero: 12 };
 
-/** Window widths at the standard text size. */
-export const breakpoints = { narrow: 340, wide: 700, extraWide: 1_000 };
+/** Window widths, and the height `short`, at the standard text size. */
+export const breakpoints = {
+  short: 700,
+  narrow: 340,
+  wide: 700,
+  extraWide: 1_000,
+};
 
 /** Widths of things that hold text, at the standard text size. */
 export const columnWidths = {
   percentage: 44,
   factorValue: 56,
-  stateChip: 66,
-  metric: 58,
-  option: 88,
+  swipeAction: 88,
+  stationName: 80,
   riskChip: 108,
   rowLabel: 104,
   readingButton: 120,

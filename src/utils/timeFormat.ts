@@ -24,6 +24,10 @@ export function formatDayAndTime(time: Instant, now: Date): string {
   return `${formatDay(time, now)} ${formatClockTime(time)}`;
 }
 
+export function formatFullTimestamp(time: Instant): string {
+  return dayjs(time).format('D MMM YYYY [at] HH:mm');
+}
+
 /** Like formatDayAndTime, but omits "Today". */
 export function formatShortTimestamp(time: Instant, now: Date): string {
   return dayjs(time).isSame(now, 'day')

@@ -1,34 +1,39 @@
 import type { ReactNode } from 'react';
+import type { FieldValues, PathValue } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../theme/tokens';
 import { ActionButton } from '../ActionButton';
+import type { FieldBinding } from './useFormField';
 
-interface NameSuggestionsProps {
-  names: string[];
-  onSelect: (name: string) => void;
-}
+/** Recently used names. A tap puts one into the field `name`. */
+export function NameSuggestions<Values extends FieldValues, Output>({
+  form,
+  name,
+  suggestions,
+}: FieldBinding<Values, Output, string> & {
+  suggestions: string[];
+}): ReactNode {
+  const selectName = (suggestion: string): void =>
+    form.setValue(name, suggestion as PathValue<Values, typeof name>, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
 
-/** Recently used names, each one tap away. */
-export function NameSuggestions({
-  names,
-  onSelect,
-}: NameSuggestionsProps): ReactNode {
-  if (names.length === 0) {
-    return null;
-  }
   return (
-    <View style={styles.list}>
-      {names.map((name) => (
-        <ActionButton
-          key={name}
-          label={name}
-          variant="subtle"
-          size="small"
-          onPress={() => onSelect(name)}
-          style={styles.chip}
-        />
-      ))}
-    </View>
+    suggestions.length > 0 && (
+      <View style={styles.list}>
+        {suggestions.map((suggestion) => (
+          <ActionButton
+            key={suggestion}
+            label={suggestion}
+            variant="subtle"
+            size="small"
+            onPress={() => selectName(suggestion)}
+            style={styles.chip}
+          />
+        ))}
+      </View>
+    )
   );
 }
 

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { fieldSchemas } from '../fieldSchemas';
 import { CHANGE_REASONS, type Die, type DieSetup } from '../records';
-import { createDieFormSchema, type DieFormValues } from './dieForm';
+import { suggestNextCode } from '../uniqueness';
+import {
+  createDieFormSchema,
+  type DieFormValues,
+  getDieFormValues,
+} from './dieForm';
 import { createIntegerInput } from './inputSchemas';
 import { counterInputSchema, readingFormSchema } from './readingForm';
 
@@ -26,6 +31,22 @@ export type ChangeFormValues = z.input<typeof changeInputSchema> & NewDieValues;
 export type ChangeFormOutput = z.output<typeof changeInputSchema> & {
   newDie: DieSetup | null;
 };
+
+export function getChangeFormValues(
+  outgoingDie: Die,
+  otherActiveDies: readonly Die[],
+): ChangeFormValues {
+  return {
+    reason: null,
+    setter: '',
+    downtimeMin: '',
+    time: null,
+    finalCounter: '',
+    isNewDie: true,
+    ...getDieFormValues(outgoingDie),
+    code: suggestNextCode(outgoingDie.code, otherActiveDies),
+  };
+}
 
 /** The die fields are validated only while `isNewDie` is true. */
 export function createChangeFormSchema(

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { formatInteger } from '../../utils/numberFormat';
 import { fieldSchemas } from '../fieldSchemas';
 import { formatDecimalInput } from '../numberInput';
-import type { Die, DieSetup } from '../records';
+import type { Die, DieSetup, Station } from '../records';
 import { findCodeConflict } from '../uniqueness';
 import {
   createDecimalInput,
@@ -34,18 +34,22 @@ const dieInputSchema = wearInputSchema.extend({
 
 export type DieFormValues = z.input<typeof dieInputSchema>;
 
-export const EMPTY_DIE_FORM: DieFormValues = {
-  code: '',
-  stationId: '',
-  nominalStrokes: '',
-  material: '',
-  wireHardnessHRC: '',
-  dieHardnessHRC: '',
-  tonnage: '',
-  ratedTonnage: '',
-  lubeGrade: 3,
-  temperatureC: '',
-};
+/** Preselects the station when `stations` has exactly one. */
+export function getEmptyDieForm(stations: readonly Station[]): DieFormValues {
+  const onlyStation = stations.length === 1 ? stations[0] : undefined;
+  return {
+    code: '',
+    stationId: onlyStation?.id ?? '',
+    nominalStrokes: '',
+    material: '',
+    wireHardnessHRC: '',
+    dieHardnessHRC: '',
+    tonnage: '',
+    ratedTonnage: '',
+    lubeGrade: 3,
+    temperatureC: '',
+  };
+}
 
 export function createDieFormSchema(
   otherActiveDies: readonly Die[],

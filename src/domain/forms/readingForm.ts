@@ -15,6 +15,7 @@ export const readingFormSchema = z.object({
   time: z.date().nullable(),
 });
 
+export type ReadingFormOutput = z.output<typeof readingFormSchema>;
 export type ReadingFormValues = z.input<typeof readingFormSchema>;
 
 export const EMPTY_READING_FORM: ReadingFormValues = {

@@ -12,21 +12,16 @@ export const rateFormSchema = z.object({
 
 export type RateFormValues = z.input<typeof rateFormSchema>;
 export type StationRate = z.output<typeof rateFormSchema>;
+export type StationFormValues = RateFormValues & { name: string };
 export type StationFields = StationRate & { name: string };
-
-export function createStationNameSchema(
-  otherStations: readonly Station[],
-): z.ZodString {
-  return createUniqueInput(fieldSchemas.stationName, (name) =>
-    findStationNameConflict(name, otherStations),
-  );
-}
 
 export function createStationFormSchema(
   otherStations: readonly Station[],
-): z.ZodType<StationFields, RateFormValues & { name: string }> {
+): z.ZodType<StationFields, StationFormValues> {
   return rateFormSchema.extend({
-    name: createStationNameSchema(otherStations),
+    name: createUniqueInput(fieldSchemas.stationName, (name) =>
+      findStationNameConflict(name, otherStations),
+    ),
   });
 }
 

@@ -1,0 +1,132 @@
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { BarChart } from 'react-native-chart-kit/v2';
+import { Card } from '../../components/Card';
+import { ChartFrame } from '../../components/ChartFrame';
+import { Column, Row } from '../../components/Flex';
+import { SecondaryText, Typography } from '../../components/Typography';
+import type { StationInsight } from '../../domain/insight';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import type { ColorRole } from '../../theme/palettes';
+import { barHeights, chartHeights, radius, spacing } from '../../theme/tokens';
+import { formatCompact, formatInteger } from '../../utils/numberFormat';
+
+const TITLE = 'Achieved life against nominal';
+// Widths in multiples of the axis font size.
+const CHARACTER_WIDTH = 0.5;
+const AXIS_AND_PADDING_WIDTH = 6;
+const MIN_GROUP_WIDTH = 1.5;
+
+interface AchievedLifeCardProps {
+  rows: StationInsight[];
+  style: StyleProp<ViewStyle>;
+}
+
+function LegendItem({
+  label,
+  color,
+}: {
+  label: string;
+  color: ColorRole;
+}): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <Row gap="xs">
+      <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+      <SecondaryText variant="caption">{label}</SecondaryText>
+    </Row>
+  );
+}
+
+/** Numbers the stations and lists their names below when the names do not fit. */
+export function AchievedLifeCard({
+  rows,
+  style,
+}: AchievedLifeCardProps): ReactNode {
+  const { fontSize } = useAppTheme().text.caption;
+  const [cardWidth, setCardWidth] = useState(0);
+  const bars = rows.flatMap(({ station, averageLife }) =>
+    averageLife ? [{ name: station.name, ...averageLife }] : [],
+  );
+
+  const plotWidth = cardWidth / fontSize - AXIS_AND_PADDING_WIDTH;
+  const visibleCount = Math.floor(plotWidth / MIN_GROUP_WIDTH);
+  const isNumbered =
+    cardWidth > 0 &&
+    bars.some(
+      ({ name }) => name.length * CHARACTER_WIDTH > plotWidth / bars.length,
+    );
+  const summary = bars.map(
+    (bar) =>
+      `${bar.name}: ${formatInteger(bar.achievedEq)} of ${formatInteger(bar.nominalStrokes)} strokes`,
+  );
+
+  return (
+    <Card
+      title={TITLE}
+      style={style}
+      onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
+    >
+      {bars.length === 0 ? (
+        <SecondaryText>
+          Every change in this period refitted the same die. A die’s life is
+          counted when a new one replaces it.
+        </SecondaryText>
+      ) : (
+        <>
+          <Row wrap gap="md">
+            <LegendItem label="Average achieved" color="accent" />
+            <LegendItem label="Nominal" color="chartNominalBar" />
+          </Row>
+          <ChartFrame
+            label={summary.join('. ')}
+            height={chartHeights.bar}
+            renderChart={(layout) => (
+              <BarChart
+                {...layout}
+                data={bars}
+                xKey="name"
+                yKeys={['achievedEq', 'nominalStrokes']}
+                legend={false}
+                barRadius={radius.mark}
+                yTickCount={3}
+                labelStrategy="show"
+                scrollable={bars.length > visibleCount}
+                visiblePoints={visibleCount}
+                formatXLabel={(name, index) =>
+                  String(isNumbered ? index + 1 : name)
+                }
+                formatYLabel={formatCompact}
+              />
+            )}
+          />
+        </>
+      )}
+      {isNumbered && (
+        <Column aria-hidden gap="xs">
+          {bars.map(({ name }, index) => (
+            <Row key={name} align="flex-start">
+              <Typography
+                variant="captionStrong"
+                align="right"
+                style={styles.number}
+              >
+                {index + 1}
+              </Typography>
+              <SecondaryText variant="caption">{name}</SecondaryText>
+            </Row>
+          ))}
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: {
+    width: barHeights.hero,
+    height: barHeights.hero,
+    borderRadius: radius.mark,
+  },
+  number: { flexShrink: 0, minWidth: spacing.xl },
+});
