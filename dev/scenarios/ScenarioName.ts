@@ -1,0 +1,3 @@
+import type descriptions from './descriptions.json';
+
+export type ScenarioName = keyof typeof descriptions;
