@@ -18,5 +18,5 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${untranspiledPackages.join('|')})`,
   ],
-  testTimeout: 120_000,
+  testTimeout: 60_000,
 };

@@ -1,5 +1,8 @@
-import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
 
-configure({ asyncUtilTimeout: 10_000 });
 fc.configureGlobal({ seed: 20270112 });
+
+// renderApp switches to fake timers, which must stay until its app has unmounted.
+beforeEach(() => {
+  jest.useRealTimers();
+});

@@ -47,4 +47,6 @@ export const browserBackupFiles: BackupFiles = {
   shareFile: downloadFile,
   saveFile: downloadFile,
   pickFile,
+  // A download leaves no copy behind.
+  deleteCachedExport: async () => {},
 };

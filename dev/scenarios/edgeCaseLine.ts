@@ -15,12 +15,13 @@ const SPECIAL_POSITIONS: Partial<DiePosition>[] = [
     setup: { tonnage: 150, lubeGrade: 1, temperatureC: 200 },
     usedPct: 12,
   },
-  {
-    codePrefix: 'M12X1.75-FLANGE',
-    setup: { nominalStrokes: 50_000_000, tonnage: 50 },
-    usedPct: 0,
-  },
 ];
+
+const UNREAD_NEW_POSITION = {
+  codePrefix: 'M12X1.75-FLANGE',
+  setup: { nominalStrokes: 50_000_000, tonnage: 50 },
+  usedPct: 0,
+};
 
 export function buildEdgeCaseLine(now: Date): LineRecords {
   const line = new LineGenerator(now);
@@ -41,6 +42,9 @@ export function buildEdgeCaseLine(now: Date): LineRecords {
       ...SPECIAL_POSITIONS[index],
     };
     line.addPosition(position, 30);
+    if (index === 0) {
+      line.addPosition({ ...position, ...UNREAD_NEW_POSITION });
+    }
   });
   return line;
 }

@@ -4,7 +4,7 @@ import type { PlatformAdapters } from '../types/PlatformAdapters';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { createId } from './createId';
 import { createNativeStorage } from './createNativeStorage';
-import { saveFile, shareFile } from './fileExport';
+import { deleteCachedExport, saveFile, shareFile } from './fileExport';
 import { hideSplash } from './hideSplash';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { pickFile } from './pickFile';
@@ -13,7 +13,7 @@ export function createNativeAdapters(): PlatformAdapters {
   return {
     storage: createNativeStorage(),
     clock: systemClock,
-    backupFiles: { shareFile, saveFile, pickFile },
+    backupFiles: { shareFile, saveFile, pickFile, deleteCachedExport },
     DateTimePicker:
       Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
     createId,

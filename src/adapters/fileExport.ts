@@ -13,14 +13,18 @@ import { encodeUtf8 } from './utf8';
 
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/export`;
 
+export async function deleteCachedExport(): Promise<void> {
+  if (await exists(EXPORT_DIRECTORY)) {
+    await unlink(EXPORT_DIRECTORY);
+  }
+}
+
 /**
  * Replaces the previous export with `file`, and resolves to its URI. The file
  * stays until then, because a share target may read it after the sheet closes.
  */
 async function writeExportFile(file: OutputFile): Promise<string> {
-  if (await exists(EXPORT_DIRECTORY)) {
-    await unlink(EXPORT_DIRECTORY);
-  }
+  await deleteCachedExport();
   await mkdir(EXPORT_DIRECTORY);
 
   const path = `${EXPORT_DIRECTORY}/${file.name}`;

@@ -1,14 +1,22 @@
-import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  Children,
+  cloneElement,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { Row } from './Flex';
 
-/** Gives each of its buttons the same width. */
+/** Gives each of its buttons the same width and height. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
   return (
-    <Row gap="md">
+    <Row gap="md" align="stretch">
       {Children.map(
         children,
-        (button) => button && <View style={styles.cell}>{button}</View>,
+        (button) =>
+          isValidElement<ViewProps>(button) &&
+          cloneElement(button, { style: styles.cell }),
       )}
     </Row>
   );

@@ -92,7 +92,7 @@ export function DieTableRow({
           <LifeBar pct={usedPct} state={state} />
         </Column>
         <Typography variant="bodySmall" align="right" style={styles.percentage}>
-          {formatInteger(usedPct)}%
+          {state !== 'retired' && `${formatInteger(usedPct)}%`}
         </Typography>
       </Row>
     ),
@@ -100,13 +100,14 @@ export function DieTableRow({
   return <TableCells cells={cells}>{children}</TableCells>;
 }
 
-const useStyles = createStyleHook(({ scale }) => ({
+const useStyles = createStyleHook(({ scale, isExtraWide }) => ({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   die: { flex: 1.15 },
   state: { width: columnWidths.riskChip * scale, alignItems: 'flex-start' },
   life: { flex: 1.2 },
   figure: {
-    width: columnWidths.strokes * scale,
+    width:
+      (isExtraWide ? columnWidths.largeFigure : columnWidths.figure) * scale,
     alignItems: 'flex-end',
     marginRight: spacing.md,
   },

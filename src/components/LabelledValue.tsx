@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createStyleHook } from '../hooks/useAppTheme';
+import { StyleSheet, View } from 'react-native';
 import type { TextVariant } from '../theme/textPresets';
 import { spacing } from '../theme/tokens';
 import { SecondaryText, Typography } from './Typography';
@@ -32,7 +31,6 @@ export function ValueGrid({
 }: {
   items: LabelledValueProps[];
 }): ReactNode {
-  const styles = useStyles();
   return (
     <View style={styles.grid}>
       {items.map((item) => (
@@ -44,7 +42,7 @@ export function ValueGrid({
   );
 }
 
-const useStyles = createStyleHook(({ isNarrow }) => ({
+const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  cell: { width: '50%', paddingRight: isNarrow ? spacing.xxs : spacing.sm },
-}));
+  cell: { width: '50%', paddingRight: spacing.sm },
+});

@@ -5,6 +5,7 @@ import {
   UnreadableBackupError,
 } from '../domain/backupFormat';
 import type { ExportMethod } from '../stores/BackupStore';
+import type { ExportOutcome } from '../types/PlatformAdapters';
 import type { ProgressListener } from '../utils/batches';
 import { formatCount, formatInteger } from '../utils/numberFormat';
 import { joinList } from '../utils/text';
@@ -56,13 +57,24 @@ export function useBackupActions(): BackupActions {
   const runWithProgress = (action: () => Promise<unknown>): Promise<void> =>
     runAction(() => action().finally(() => feedback.setProgress(null)));
 
+  // The iOS share sheet does not always report its outcome, so the finished
+  // progress dialog can be closed by hand.
+  const deliverFile = (method: ExportMethod): Promise<ExportOutcome> =>
+    new Promise((resolve, reject) => {
+      const onProgress: ProgressListener = (fraction) =>
+        feedback.setProgress({
+          title: 'Exporting backup',
+          fraction,
+          onClose: fraction === 1 ? () => resolve('cancelled') : undefined,
+        });
+      onProgress(0);
+      backup.exportRecords(method, onProgress).then(resolve, reject);
+    });
+
   /** Resolves to true when the file was delivered. */
   const exportRecords = async (method: ExportMethod): Promise<boolean> => {
-    const onProgress = createProgressListener('Exporting backup');
-    onProgress(0);
     try {
-      const isCompleted =
-        (await backup.exportRecords(method, onProgress)) === 'completed';
+      const isCompleted = (await deliverFile(method)) === 'completed';
       if (isCompleted) {
         feedback.showSuccess('Backup exported');
       }
@@ -129,7 +141,7 @@ export function useBackupActions(): BackupActions {
       await backup.eraseAll();
       archive.resetFilters();
       feedback.showSuccess('All data erased');
-    } else if (choice === 'export' && (await exportRecords('shareFile'))) {
+    } else if (choice === 'export' && (await exportRecords('saveFile'))) {
       await eraseRecords();
     }
   };

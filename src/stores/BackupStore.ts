@@ -104,6 +104,8 @@ export class BackupStore {
   async eraseAll(): Promise<void> {
     await this.records.eraseAll();
     this.preferences.setValues(DEFAULT_PREFERENCES);
+    // If this fails, the system evicts the file from the cache directory.
+    await this.files.deleteCachedExport().catch(noop);
   }
 
   private buildFile(

@@ -30,6 +30,8 @@ export interface OpenDialog extends DialogRequest<unknown> {
 export interface TaskProgress {
   title: string;
   fraction: number;
+  /** When set, the user can close the progress dialog. */
+  onClose?: () => void;
 }
 
 /** The toast, dialog and progress that are shown above the current screen. */

@@ -57,7 +57,8 @@ export const columnWidths = {
   readingButton: 120,
   field: 136,
   tab: 140,
-  strokes: 150,
+  figure: 118,
+  largeFigure: 150,
   footerActions: 440,
   periodSelector: 330,
 };

@@ -33,6 +33,8 @@ export interface BackupFiles {
   saveFile(file: OutputFile): Promise<ExportOutcome>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the copy that the latest export left in the app's cache. */
+  deleteCachedExport(): Promise<void>;
 }
 
 /** The picker is open while mounted, and calls exactly one of the callbacks. */

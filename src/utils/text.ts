@@ -4,7 +4,10 @@ export function joinDetails(...parts: (string | false | undefined)[]): string {
 }
 
 /** Joins `items` as "a, b and c". */
-export function joinList(items: string[], conjunction: 'and' | 'or'): string {
+export function joinList(
+  items: readonly string[],
+  conjunction: 'and' | 'or',
+): string {
   const leadingItems = items.slice(0, -1).join(', ');
   return [leadingItems, items.at(-1)].filter(Boolean).join(` ${conjunction} `);
 }

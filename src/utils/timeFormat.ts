@@ -68,5 +68,8 @@ export function formatCoarseDuration(totalMin: number): string {
 
 export function formatAge(time: Instant, now: Date): string {
   const ageMin = dayjs(now).diff(time, 'minute');
+  if (ageMin < 0) {
+    return `${formatCoarseDuration(-ageMin)} ahead`;
+  }
   return ageMin < 1 ? 'just now' : `${formatCoarseDuration(ageMin)} ago`;
 }

@@ -51,7 +51,7 @@ export function MaterialField(): ReactNode {
           <>
             <InputBox
               label="Search or type a material"
-              placeholder="Search or type a material"
+              placeholder="Search or type"
               icon="search-outline"
               returnKeyType="done"
               value={typedText}

@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useEffect, useId } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { TaskProgress } from '../../stores/FeedbackStore';
+import { ActionButton } from '../ActionButton';
 import { DialogFrame } from '../DialogFrame';
 import { Column } from '../Flex';
 import { MeterBar } from '../MeterBar';
@@ -65,7 +66,18 @@ export const FeedbackHost = observer(function FeedbackHost({
           {dialog ? (
             <ConfirmationContent dialog={dialog} onClose={closeDialog} />
           ) : (
-            progress && <ProgressContent {...progress} />
+            progress && (
+              <>
+                <ProgressContent {...progress} />
+                {progress.onClose && (
+                  <ActionButton
+                    label="Close"
+                    variant="muted"
+                    onPress={progress.onClose}
+                  />
+                )}
+              </>
+            )
           )}
         </DialogFrame>
       )}

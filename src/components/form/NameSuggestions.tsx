@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FieldValues, PathValue } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { radius, spacing } from '../../theme/tokens';
 import { ActionButton } from '../ActionButton';
 import type { FieldBinding } from './useFormField';
@@ -21,7 +21,13 @@ export function NameSuggestions<Values extends FieldValues, Output>({
 
   return (
     suggestions.length > 0 && (
-      <View style={styles.list}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.list}
+      >
         {suggestions.map((suggestion) => (
           <ActionButton
             key={suggestion}
@@ -32,12 +38,13 @@ export function NameSuggestions<Values extends FieldValues, Output>({
             style={styles.chip}
           />
         ))}
-      </View>
+      </ScrollView>
     )
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { maxWidth: '100%', borderRadius: radius.full },
+  strip: { flexGrow: 0 },
+  list: { gap: spacing.sm },
+  chip: { borderRadius: radius.full },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyleHook } from '../../hooks/useAppTheme';
+import { createStyleHook, useAppTheme } from '../../hooks/useAppTheme';
 import { borderWidth, spacing } from '../../theme/tokens';
 import { IconButton } from '../ActionButton';
 import { FeedbackHost } from '../feedback/FeedbackHost';
@@ -44,7 +44,7 @@ export function TabLayout({
       <Row gap="md" style={[useContentStyle('full'), styles.tabHeader]}>
         <Column fill>
           <Typography variant="title">{title}</Typography>
-          <SecondaryText numberOfLines={3}>{subtitle}</SecondaryText>
+          <SecondaryText>{subtitle}</SecondaryText>
         </Column>
         {action}
       </Row>
@@ -62,6 +62,7 @@ export function StackLayout({
   children,
 }: PropsWithChildren<StackLayoutProps>): ReactNode {
   const navigation = useNavigation();
+  const { isNarrow } = useAppTheme();
   const styles = useStyles();
   const contentStyle = useContentStyle(width);
 
@@ -75,7 +76,10 @@ export function StackLayout({
           style={styles.backButton}
         />
         <Column fill>
-          <Typography variant="subtitle" numberOfLines={3}>
+          <Typography
+            variant={isNarrow ? 'heading' : 'subtitle'}
+            numberOfLines={3}
+          >
             {title}
           </Typography>
         </Column>

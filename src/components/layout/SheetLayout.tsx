@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { createStyleHook, useAppTheme } from '../../hooks/useAppTheme';
-import { radius, sizes, spacing } from '../../theme/tokens';
+import { borderWidth, radius, sizes, spacing } from '../../theme/tokens';
 import { IconButton } from '../ActionButton';
 import { EntranceView } from '../EntranceView';
 import { FeedbackHost } from '../feedback/FeedbackHost';
@@ -43,14 +43,15 @@ export function SheetLayout({
         style={StyleSheet.absoluteFill}
       />
       <EntranceView
-        accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         style={styles.sheet}
       >
         <View style={styles.header}>
           <Row gap="xs">
             <Column fill>
-              <Typography variant="subtitle">{title}</Typography>
+              <Typography variant={isNarrow ? 'heading' : 'subtitle'}>
+                {title}
+              </Typography>
               {!isNarrow && subtitleText}
             </Column>
             {action}
@@ -80,6 +81,9 @@ const useStyles = createStyleHook(({ colors, screenMargin }) => ({
     maxWidth: sizes.formWidth,
     maxHeight: '96%',
     marginTop: 'auto',
+    borderWidth: borderWidth.thin,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
@@ -89,5 +93,9 @@ const useStyles = createStyleHook(({ colors, screenMargin }) => ({
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
   },
-  footer: { paddingHorizontal: screenMargin, paddingBottom: spacing.lg },
+  footer: {
+    paddingHorizontal: screenMargin,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
 }));

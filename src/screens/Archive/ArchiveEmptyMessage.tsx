@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { HistoryMessage } from '../../components/LoadNotice';
 import { MessageView } from '../../components/MessageView';
+import { STATE_LABELS } from '../../data/labels';
 import type { DieState } from '../../domain/archiveEntries';
 import { type ArchiveMatches, DIE_STATES } from '../../domain/archiveFilter';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -10,11 +11,8 @@ import { formatCount, formatInteger } from '../../utils/numberFormat';
 import { joinList } from '../../utils/text';
 
 /** Returns "No dies" or "No watch or critical dies". */
-function formatAbsence(states: readonly DieState[]): string {
-  const orderedStates = DIE_STATES.filter((state) => states.includes(state));
-  return ['No', joinList(orderedStates, 'or'), 'dies']
-    .filter(Boolean)
-    .join(' ');
+function formatAbsence(stateNames: readonly string[]): string {
+  return ['No', joinList(stateNames, 'or'), 'dies'].filter(Boolean).join(' ');
 }
 
 /** Returns "1 watch die and 10 retired dies", or "" when `states` have none. */
@@ -43,7 +41,7 @@ const NoMatchMessage = observer(function NoMatchMessage(): ReactNode {
   return matchCount > 0 ? (
     <MessageView
       icon="search-outline"
-      title={`${formatAbsence(selectedStates)} match`}
+      title={`${formatAbsence(selectedStates.map((state) => STATE_LABELS[state]))} match`}
       message={`${quotedText} matches ${formatMatches(matches, DIE_STATES)}${scope}.`}
       action={{
         label: showLabel,

@@ -11,6 +11,7 @@ import { TouchTarget } from '../../components/TouchTarget';
 import { SecondaryText, Typography } from '../../components/Typography';
 import type { ArchiveOrder, DieState } from '../../domain/archiveEntries';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { spacing } from '../../theme/tokens';
 import { formatCount, formatInteger } from '../../utils/numberFormat';
 import { StateChips } from './StateChips';
@@ -61,6 +62,7 @@ export const ArchiveFilters = observer(function ArchiveFilters({
   resultCount,
 }: ArchiveFiltersProps): ReactNode {
   const { archive, stations, records } = useAppStore();
+  const { isNarrow } = useAppTheme();
   const stationOptions: SheetOption<string | null>[] = [
     { value: null, label: 'All stations' },
     ...stations.sortedStations.map(({ id, name }) => ({
@@ -73,7 +75,7 @@ export const ArchiveFilters = observer(function ArchiveFilters({
     <Column gap="xxs" style={styles.filters}>
       <InputBox
         label={SEARCH_LABEL}
-        placeholder={SEARCH_LABEL}
+        placeholder={isNarrow ? 'Search dies' : SEARCH_LABEL}
         icon="search-outline"
         autoCapitalize="none"
         returnKeyType="search"

@@ -81,7 +81,7 @@ export function NewDieCard({ outgoingDie }: { outgoingDie: Die }): ReactNode {
 const styles = StyleSheet.create({
   reviewRow: {
     minHeight: sizes.touchTarget,
-    marginVertical: -spacing.sm,
+    marginVertical: -spacing.xs,
     marginRight: -spacing.md,
   },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { Card, ListCard } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
 import { LinkRow } from '../../components/LinkRow';
 import { HistoryNotice } from '../../components/LoadNotice';
 import { SecondaryText } from '../../components/Typography';
@@ -25,7 +24,7 @@ export const ChangesCard = observer(function ChangesCard({
 
   const renderDieLink = (
     relation: string,
-    icon: IconName,
+
     dieId: string | null | undefined,
   ): ReactNode => {
     const linkedDie = dieId ? dies.findDie(dieId) : undefined;
@@ -33,7 +32,7 @@ export const ChangesCard = observer(function ChangesCard({
       linkedDie && (
         <LinkRow
           label={`${relation} ${linkedDie.code}`}
-          icon={icon}
+          icon="link-outline"
           onPress={() => navigation.push('DieDetail', { dieId: linkedDie.id })}
         />
       )
@@ -41,12 +40,12 @@ export const ChangesCard = observer(function ChangesCard({
   };
   const successorLink = renderDieLink(
     'Replaced by',
-    'arrow-forward-outline',
+
     findReplacingChange(changes)?.newDieId,
   );
   const predecessorLink = renderDieLink(
     'Replaced',
-    'arrow-back-outline',
+
     records.history.findInstallingChange(die.id)?.dieId,
   );
 

@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { RiskChip } from '../../components/RiskChip';
 import { SecondaryText, Typography } from '../../components/Typography';
 import { OverloadNotice } from '../../components/wearNotices';
-import { formatRetirementReason } from '../../data/labels';
+import { formatRetirementReason, WINDOW_LABELS } from '../../data/labels';
 import {
   formatReadingAge,
   formatRunOutEstimate,
@@ -51,6 +51,8 @@ const LifeCard = observer(function LifeCard({
 }: PropsWithChildren<LifeCardProps>): ReactNode {
   const station = useAppStore().stations.findStation(die.stationId);
   const { isNarrow } = useAppTheme();
+  const narrowVariant =
+    figure.length > '9,999,999'.length ? 'metricValue' : 'counter';
   return (
     <Card>
       <Column gap="sm">
@@ -61,7 +63,7 @@ const LifeCard = observer(function LifeCard({
           <RiskChip state={state} />
         </Row>
         <Row wrap accessible align="baseline">
-          <Typography variant={isNarrow ? 'counter' : 'display'}>
+          <Typography variant={isNarrow ? narrowVariant : 'display'}>
             {figure}
           </Typography>
           <SecondaryText variant="body">{figureLabel}</SecondaryText>
@@ -103,15 +105,19 @@ export const ActiveLifeCard = observer(function ActiveLifeCard({
       usedPct={life.usedPct}
       consumedEq={life.consumedEq}
     >
-      <Notice
-        icon="swap-horizontal-outline"
-        title={joinDetails(
-          WINDOW_NOTICES[life.window].title,
-          life.mayBeWornOut && life.window === 'later' && 'at last reading',
-        )}
-        tone={life.mayBeWornOut ? 'critical' : WINDOW_NOTICES[life.window].tone}
-        message={joinDetails(estimate, !warning && age)}
-      />
+      {life.mayBeWornOut ? (
+        <Notice
+          tone="critical"
+          title={estimate}
+          message={`Window as last calculated: ${WINDOW_LABELS[life.window]}`}
+        />
+      ) : (
+        <Notice
+          {...WINDOW_NOTICES[life.window]}
+          icon="swap-horizontal-outline"
+          message={joinDetails(estimate, !warning && age)}
+        />
+      )}
       {warning !== undefined && (
         <Notice
           tone="warning"

@@ -3,10 +3,10 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { ActionButton } from '../../components/ActionButton';
-import { ButtonRow } from '../../components/ButtonRow';
 import { DieSetupFields } from '../../components/dieFields/DieSetupFields';
 import { LiveCombinedFactor } from '../../components/dieFields/LiveCombinedFactor';
 import { StationField } from '../../components/dieFields/StationField';
+import { Column, Row } from '../../components/Flex';
 import { FieldRow } from '../../components/form/FieldRow';
 import { TextField } from '../../components/form/TextField';
 import { StackLayout } from '../../components/layout/ScreenLayout';
@@ -54,10 +54,14 @@ export const DieFormScreen = observer(function DieFormScreen({
       <StackLayout
         title={die ? 'Edit die' : 'New die'}
         footer={
-          <ButtonRow>
-            <LiveCombinedFactor />
-            <ActionButton label="Save die" onPress={submitDie} />
-          </ButtonRow>
+          <Row gap="md">
+            <Column fill>
+              <LiveCombinedFactor />
+            </Column>
+            <Column fill>
+              <ActionButton label="Save die" onPress={submitDie} />
+            </Column>
+          </Row>
         }
       >
         <ScrollBody>

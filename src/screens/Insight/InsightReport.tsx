@@ -1,16 +1,16 @@
 import { round } from 'lodash-es';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../../components/Card';
 import { StatStrip } from '../../components/StatStrip';
 import type { Insight } from '../../domain/insight';
-import { createStyleHook } from '../../hooks/useAppTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { spacing } from '../../theme/tokens';
 import { formatDecimal, formatInteger } from '../../utils/numberFormat';
 import { HOUR_MIN } from '../../utils/timeUnits';
 import { AchievedLifeCard } from './AchievedLifeCard';
 import { FrequencyCard } from './FrequencyCard';
-import { formatAverageLife } from './stationMetrics';
+import { formatAverageLife, hasLongNames } from './stationMetrics';
 import { StationTable } from './StationTable';
 
 function formatTotalDowntime(downtimeMin: number): string {
@@ -20,8 +20,8 @@ function formatTotalDowntime(downtimeMin: number): string {
 }
 
 export function InsightReport({ report }: { report: Insight }): ReactNode {
-  const styles = useStyles();
   const { totals, stations } = report;
+  const isSideBySide = useAppTheme().isWide && !hasLongNames(stations);
   return (
     <>
       <ListCard>
@@ -36,17 +36,24 @@ export function InsightReport({ report }: { report: Insight }): ReactNode {
           ]}
         />
       </ListCard>
-      <View style={styles.charts}>
-        <AchievedLifeCard rows={stations} style={styles.lifeCard} />
-        <FrequencyCard rows={stations} style={styles.frequencyCard} />
+      <View style={[styles.charts, isSideBySide && styles.sideBySide]}>
+        <AchievedLifeCard
+          rows={stations}
+          style={isSideBySide && styles.lifeCard}
+        />
+        <FrequencyCard
+          rows={stations}
+          style={isSideBySide && styles.frequencyCard}
+        />
       </View>
       <StationTable report={report} />
     </>
   );
 }
 
-const useStyles = createStyleHook(({ isWide }) => ({
-  charts: { flexDirection: isWide ? 'row' : 'column', gap: spacing.md },
-  lifeCard: { flex: isWide ? 4 : undefined },
-  frequencyCard: { flex: isWide ? 3 : undefined },
-}));
+const styles = StyleSheet.create({
+  charts: { gap: spacing.md },
+  sideBySide: { flexDirection: 'row' },
+  lifeCard: { flex: 4 },
+  frequencyCard: { flex: 3 },
+});

@@ -71,14 +71,16 @@ export const HandoverNote = observer(function HandoverNote(): ReactNode {
   );
 });
 
-const useStyles = createStyleHook(({ colors, text, isWide }) => ({
+const useStyles = createStyleHook(({ colors, isWide }) => ({
   badge: {
     position: 'absolute',
     top: -spacing.sm,
     right: -spacing.sm,
     alignItems: 'center',
-    minWidth: text.captionStrong.lineHeight + spacing.sm,
-    padding: spacing.xs,
+    justifyContent: 'center',
+    minWidth: spacing.xl,
+    height: spacing.xl,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.full,
     backgroundColor: colors.primary,
   },
@@ -87,6 +89,6 @@ const useStyles = createStyleHook(({ colors, text, isWide }) => ({
     : {
         marginTop: -spacing.sm,
         marginBottom: spacing.xs,
-        paddingHorizontal: spacing.xs,
+        padding: spacing.xs,
       },
 }));

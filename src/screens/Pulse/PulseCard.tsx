@@ -57,7 +57,9 @@ export const PulseCard = observer(function PulseCard({
           <LifeBar pct={life.usedPct} state={state} size="medium" />
           <View>
             <SecondaryText>
-              <WindowLabel life={life} /> · <RunOutEstimate life={life} />
+              <WindowLabel life={life} />
+              {life.mayBeWornOut ? '\n' : ' · '}
+              <RunOutEstimate life={life} />
             </SecondaryText>
             <SecondaryText>
               {upperFirst(formatReadingAge(readings, now))}
@@ -79,7 +81,7 @@ const useStyles = createStyleHook(({ colors, isNarrow }) => ({
   },
   header: {
     flexDirection: isNarrow ? 'column' : 'row',
-    gap: spacing.xs,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,

@@ -17,25 +17,26 @@ import { HandoverNote, NotesButton } from './NoteLinks';
 import { PulseCard } from './PulseCard';
 import { PulseTableHeader, PulseTableRow } from './PulseTable';
 
-function formatShiftStatus(
+function listShiftPhrases(
   { shift, startMs, endMs }: ShiftPeriod,
   now: Date,
-): string {
+): string[] {
   const formatTimeUntil = (timeMs: number): string =>
     formatHoursAndMinutes(Math.ceil((timeMs - now.getTime()) / MINUTE_MS));
   const range = formatShiftRange(shift);
   return now.getTime() < startMs
-    ? `Between shifts · ${range} starts in ${formatTimeUntil(startMs)}`
-    : `Shift ${range} · ${formatTimeUntil(endMs)} left`;
+    ? ['Between shifts', `${range} starts in ${formatTimeUntil(startMs)}`]
+    : [`Shift ${range}`, `${formatTimeUntil(endMs)} left`];
 }
 
 export const PulseScreen = observer(function PulseScreen(): ReactNode {
   const { life, shifts, clock, archive } = useAppStore();
-  const { isWide } = useAppTheme();
+  const { isWide, isNarrow } = useAppTheme();
   const navigation = useNavigation();
   const listRef = useRef<FlatList>(null);
   useScrollToTop(listRef);
   const { snapshots } = life;
+  const shiftPhrases = listShiftPhrases(shifts.currentShift, clock.getNow());
   const hasDies = snapshots.length > 0;
 
   const renderRow = ({
@@ -51,7 +52,7 @@ export const PulseScreen = observer(function PulseScreen(): ReactNode {
   return (
     <TabLayout
       title="Pulse"
-      subtitle={formatShiftStatus(shifts.currentShift, clock.getNow())}
+      subtitle={shiftPhrases.join(isNarrow ? '\n' : ' · ')}
       action={
         <>
           {isWide && <HandoverNote />}

@@ -46,6 +46,7 @@ const PulseCells = memo(function PulseCells({
 }: {
   snapshot: DieSnapshot;
 }): ReactNode {
+  const { isExtraWide } = useAppTheme();
   const { die, station, life } = snapshot;
   return (
     <PulseRowFrame snapshot={snapshot}>
@@ -55,7 +56,7 @@ const PulseCells = memo(function PulseCells({
         state={getDisplayState(life)}
         usedPct={life.usedPct}
         figure={
-          <Typography variant="metricValue">
+          <Typography variant={isExtraWide ? 'metricValue' : 'dieCode'}>
             {formatInteger(life.remaining)}
           </Typography>
         }
