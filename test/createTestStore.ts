@@ -1,5 +1,5 @@
 import { AppStore } from '../src/stores/AppStore';
-import { createId, createLine, type LineOverrides, NOW } from './factories';
+import { createLine, type LineOverrides, NOW } from './factories';
 import { FakeBackupFiles } from './FakeBackupFiles';
 import { FakeClock } from './FakeClock';
 import { InMemoryStorage } from './InMemoryStorage';
@@ -15,11 +15,12 @@ export async function createStorage(line?: LineOverrides) {
 }
 
 export function createFakeAdapters(storage: InMemoryStorage) {
+  let idCount = 0;
   return {
     storage,
     clock: new FakeClock(new Date(NOW)),
     backupFiles: new FakeBackupFiles(),
-    createId,
+    createId: () => `created-${++idCount}`,
   };
 }
 

@@ -21,7 +21,7 @@ export const NOW = getTimestamp('12:00');
 
 let idCount = 0;
 
-export function createId() {
+function createId() {
   idCount += 1;
   return `id-${idCount}`;
 }

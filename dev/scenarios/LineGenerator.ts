@@ -17,6 +17,7 @@ import { calculateWearFactors } from '../../src/domain/wearFactors';
 import { DAY_MIN, MINUTE_MS } from '../../src/utils/timeUnits';
 
 const SETTERS = ['J. Doe', 'R. Okafor', 'M. Varga', 'T. Lindqvist'];
+const MAX_CODE_NUMBER = 9_999;
 const READING_INTERVAL_MIN = 480;
 // The Park–Miller generator, so that a seed always gives the same line.
 const RANDOM_MULTIPLIER = 48_271;
@@ -81,7 +82,7 @@ export class LineGenerator implements LineRecords {
     let successor = activeDie;
     let { codeNumber } = position;
     while (this.getAgeMin(successor) < historyDays * DAY_MIN) {
-      codeNumber -= 1;
+      codeNumber = codeNumber - 1 || MAX_CODE_NUMBER;
       const lifePct = meanLifePct * (0.75 + this.getRandom() / 2);
       const die = this.createDie(
         { ...position, codeNumber },

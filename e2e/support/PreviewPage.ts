@@ -62,6 +62,17 @@ export class PreviewPage {
     await (await chooser).setFiles(file);
   }
 
+  /** Scrolls until `offset`. A virtualised list grows as it renders more rows. */
+  async scrollList(list: Locator, offset: number): Promise<void> {
+    await this.page.waitForFunction(
+      ({ element, top }) => {
+        element.scrollTop = top;
+        return element.scrollTop >= top;
+      },
+      { element: await list.elementHandle(), top: offset },
+    );
+  }
+
   /** Drags a finger from the right of `row` to its middle. */
   async swipeLeft(row: Locator): Promise<void> {
     await row.scrollIntoViewIfNeeded();

@@ -42,10 +42,7 @@ export function SheetLayout({
         onPress={onClose}
         style={StyleSheet.absoluteFill}
       />
-      <EntranceView
-        onAccessibilityEscape={onClose}
-        style={styles.sheet}
-      >
+      <EntranceView onAccessibilityEscape={onClose} style={styles.sheet}>
         <View style={styles.header}>
           <Row gap="xs">
             <Column fill>
