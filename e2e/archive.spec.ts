@@ -28,7 +28,7 @@ test('keeps the scroll position through opening a die and switching tabs', async
   await app.scrollList(list, 3_000);
   const expectedOffset = await getOffset();
 
-  await list.click();
+  await page.mouse.click(200, 500);
   await app.pressControls('Back', 'Pulse', 'Archive');
 
   await expect.poll(getOffset).toBe(expectedOffset);
@@ -44,7 +44,7 @@ test('renders a window of 11,000 dies while scrolling and typing', async ({
 
   await app.scrollList(page.getByTestId('archive-list'), 15_000);
   await expect.poll(() => rows.count()).toBeLessThan(80);
-  await page.getByRole('textbox').pressSequentially('m8 0700');
+  await page.getByRole('textbox').pressSequentially('m8 1200');
 
-  await expect(rows.first()).toContainText('M8-0700');
+  await expect(rows.first()).toContainText('M8-1200');
 });

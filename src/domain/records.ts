@@ -1,3 +1,4 @@
+// The records. The numerous kinds have compiled schemas, which parse faster.
 import { z } from 'zod';
 import { fieldSchemas } from './fieldSchemas';
 import { LIMITS } from './limits';
@@ -37,7 +38,7 @@ const dieSetupSchema = z.object({
   temperatureC: fieldSchemas.temperature,
 });
 
-export const activeDieSchema = z.object({
+const activeDieFields = z.object({
   id: fieldSchemas.id,
   ...dieSetupSchema.shape,
   status: z.literal('active'),
@@ -45,50 +46,59 @@ export const activeDieSchema = z.object({
   retiredAt: z.null(),
 });
 
-const retiredDieSchema = activeDieSchema.extend({
+const retiredDieFields = activeDieFields.extend({
   status: z.literal('retired'),
   retiredAt: timestampSchema,
 });
 
-export const dieSchema = z.discriminatedUnion('status', [
-  activeDieSchema,
-  retiredDieSchema,
-]);
+export const activeDieSchema = z.compile(activeDieFields);
+
+export const dieSchema = z.compile(
+  z.discriminatedUnion('status', [activeDieFields, retiredDieFields]),
+);
 
 /** A stored retired die carries totals, so lists need not load its readings. */
-export const storedRetiredDieSchema = retiredDieSchema.extend({
-  consumedEq: z.number().min(0),
-  readingCount: z.int().min(0),
-});
+export const storedRetiredDieSchema = z.compile(
+  retiredDieFields.extend({
+    consumedEq: z.number().min(0),
+    readingCount: z.int().min(0),
+  }),
+);
 
-export const readingSchema = z.object({
-  id: fieldSchemas.id,
-  dieId: fieldSchemas.id,
-  counter: fieldSchemas.counter,
-  takenAt: timestampSchema,
-  wearFactor: z.number().min(MIN_WEAR_FACTOR).max(MAX_WEAR_FACTOR),
-  segmentStart: z.boolean(),
-  rolloverStrokes: fieldSchemas.counter.optional(),
-});
+export const readingSchema = z.compile(
+  z.object({
+    id: fieldSchemas.id,
+    dieId: fieldSchemas.id,
+    counter: fieldSchemas.counter,
+    takenAt: timestampSchema,
+    wearFactor: z.number().min(MIN_WEAR_FACTOR).max(MAX_WEAR_FACTOR),
+    segmentStart: z.boolean(),
+    rolloverStrokes: fieldSchemas.counter.optional(),
+  }),
+);
 
-export const changeSchema = z.object({
-  id: fieldSchemas.id,
-  dieId: fieldSchemas.id,
-  newDieId: fieldSchemas.id.nullable(),
-  reason: z.enum(CHANGE_REASONS),
-  setter: fieldSchemas.setter,
-  downtimeMin: fieldSchemas.downtime,
-  achievedEq: z.number().min(0),
-  achievedPct: z.number().min(0),
-  changedAt: timestampSchema,
-});
+export const changeSchema = z.compile(
+  z.object({
+    id: fieldSchemas.id,
+    dieId: fieldSchemas.id,
+    newDieId: fieldSchemas.id.nullable(),
+    reason: z.enum(CHANGE_REASONS),
+    setter: fieldSchemas.setter,
+    downtimeMin: fieldSchemas.downtime,
+    achievedEq: z.number().min(0),
+    achievedPct: z.number().min(0),
+    changedAt: timestampSchema,
+  }),
+);
 
-export const noteSchema = z.object({
-  id: fieldSchemas.id,
-  text: fieldSchemas.noteText,
-  author: fieldSchemas.author,
-  createdAt: timestampSchema,
-});
+export const noteSchema = z.compile(
+  z.object({
+    id: fieldSchemas.id,
+    text: fieldSchemas.noteText,
+    author: fieldSchemas.author,
+    createdAt: timestampSchema,
+  }),
+);
 
 const shiftSchema = z.object({
   start: fieldSchemas.shiftStart,

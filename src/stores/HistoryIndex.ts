@@ -7,7 +7,7 @@ import { findReplacingChange } from '../domain/dieLifecycle';
 import type { MonthMap } from '../domain/monthlyRecords';
 import type { Change, FloorNote, RetiredDie } from '../domain/records';
 import type { RecordUpdate } from '../services/storageFormat';
-import { excludeById } from '../utils/recordLists';
+import { excludeById, listMissing } from '../utils/recordLists';
 import { sortByKey } from '../utils/sorting';
 
 /**
@@ -80,12 +80,15 @@ export class HistoryIndex {
   }
 
   private setChanges(month: string, changes: readonly Change[]): void {
-    for (const { id, dieId, newDieId } of this.changesByMonth.get(month) ??
-      []) {
+    const earlierChanges = this.changesByMonth.get(month) ?? [];
+    for (const { id, dieId, newDieId } of listMissing(
+      earlierChanges,
+      changes,
+    )) {
       this.changesByDieId.set(dieId, excludeById(this.listChanges(dieId), id));
       this.changeByNewDieId.delete(newDieId);
     }
-    for (const change of changes) {
+    for (const change of listMissing(changes, earlierChanges)) {
       const dieChanges = [...this.listChanges(change.dieId), change];
       this.changesByDieId.set(
         change.dieId,
@@ -97,18 +100,19 @@ export class HistoryIndex {
   }
 
   private setRetiredDies(month: string, dies: readonly RetiredDie[]): void {
-    for (const die of this.retiredDiesByMonth.get(month) ?? []) {
-      this.retiredDieById.delete(die.id);
-    }
-    for (const die of dies) {
-      this.retiredDieById.set(die.id, die);
-    }
-    this.retiredDiesByMonth.set(month, dies);
-    this.archiveEntriesByMonth.set(
-      month,
-      dies.map((die) =>
-        createRetiredEntry(die, findReplacingChange(this.listChanges(die.id))),
-      ),
+    const earlierEntries = this.archiveEntriesByMonth.get(month) ?? [];
+    const entryByDie = new Map(
+      earlierEntries.map((entry) => [entry.die, entry]),
     );
+    const entries = dies.map(
+      (die) =>
+        entryByDie.get(die) ??
+        createRetiredEntry(die, findReplacingChange(this.listChanges(die.id))),
+    );
+
+    earlierEntries.forEach(({ die }) => this.retiredDieById.delete(die.id));
+    dies.forEach((die) => this.retiredDieById.set(die.id, die));
+    this.retiredDiesByMonth.set(month, dies);
+    this.archiveEntriesByMonth.set(month, entries);
   }
 }

@@ -45,3 +45,12 @@ export function groupByKey<Item>(
   }
   return groups;
 }
+
+/** Returns the `items` that `otherItems` does not contain, in linear time. */
+export function listMissing<Item>(
+  items: readonly Item[],
+  otherItems: readonly Item[],
+): Item[] {
+  const others = new Set(otherItems);
+  return items.filter((item) => !others.has(item));
+}
