@@ -27,6 +27,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   projects: [
     { name: 'flows', testDir: 'e2e' },
+    { name: 'bench', testDir: 'dev/bench' },
     { name: 'screenshots', testDir: 'dev/screenshots' },
   ],
   use: {

@@ -28,10 +28,13 @@ const printScenarioUrls: Plugin = {
   },
 };
 
-export default defineConfig(({ mode }) => ({
+export default defineConfig({
   root: import.meta.dirname,
   plugins: [react(), printScenarioUrls],
-  define: { global: 'globalThis', __DEV__: mode === 'development' },
+  define: {
+    global: 'globalThis',
+    __DEV__: process.env.NODE_ENV !== 'production',
+  },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: webFirstExtensions,
@@ -39,4 +42,4 @@ export default defineConfig(({ mode }) => ({
   optimizeDeps: {
     rolldownOptions: { resolve: { extensions: webFirstExtensions } },
   },
-}));
+});

@@ -51,6 +51,7 @@ it.each([
     ),
   ],
   ['wrong calculated fields', editBackup('dies.0.risk', 'purple')],
+  ['a space between date and time', CLEAN_TEXT.replace(/(\d)T(\d)/g, '$1 $2')],
   ['the offset +05:30', shiftTimestamps(':00+05:30', 5.5)],
   ['the offset -0800', shiftTimestamps(':00.000000-0800', -8)],
   ['the offset +01 and no seconds', shiftTimestamps('+01', 1)],
@@ -151,6 +152,7 @@ it.each([
     'a retired die with the code of an active one',
     editBackup('dies.1.code', 'CO-001'),
   ],
+  ['a note without an author', editBackup('notes.0.author', undefined)],
 ])('accepts %s', async (_description, text) => {
   expect((await parseBackup(text)).counts).toEqual({
     stations: 6,

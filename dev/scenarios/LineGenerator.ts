@@ -15,6 +15,7 @@ import {
 } from '../../src/domain/records';
 import { calculateWearFactors } from '../../src/domain/wearFactors';
 import { DAY_MIN, MINUTE_MS } from '../../src/utils/timeUnits';
+import { createDieSetup } from '../../test/factories';
 
 const SETTERS = ['J. Doe', 'R. Okafor', 'M. Varga', 'T. Lindqvist'];
 const MAX_CODE_NUMBER = 9_999;
@@ -22,17 +23,6 @@ const READING_INTERVAL_MIN = 480;
 // The Park–Miller generator, so that a seed always gives the same line.
 const RANDOM_MULTIPLIER = 48_271;
 const RANDOM_MODULUS = 2 ** 31 - 1;
-
-const BASE_SETUP = {
-  material: '1022',
-  wireHardnessHRC: 20,
-  nominalStrokes: 500_000,
-  tonnage: 100,
-  ratedTonnage: 100,
-  dieHardnessHRC: 60,
-  lubeGrade: 3,
-  temperatureC: 50,
-} as const;
 
 /** One position on a station: its active die, and how its earlier dies lasted. */
 export interface DiePosition {
@@ -152,12 +142,11 @@ export class LineGenerator implements LineRecords {
   ): Die {
     const { station, codePrefix, codeNumber } = position;
     const code = `${codePrefix}-${String(codeNumber).padStart(4, '0')}`;
-    const setup = {
+    const setup = createDieSetup({
       code,
       stationId: station.id,
-      ...BASE_SETUP,
       ...position.setup,
-    };
+    });
     const wearFactor = calculateWearFactors(setup).combined;
     const strokes = (setup.nominalStrokes * usedPct) / 100 / wearFactor;
     const runningMin = Math.round(

@@ -55,6 +55,7 @@ const SCENARIOS: Record<ScenarioName, Scenario> = {
   healthy: { seed: createSeeder(buildHealthyLine) },
   watch: { seed: createSeeder(buildWatchLine) },
   'edge-cases': { seed: createSeeder(buildEdgeCaseLine) },
+  busy: { seed: createSeeder((now) => buildBusyLine(now, 30)) },
   large: { seed: createSeeder((now) => buildBusyLine(now, 5 * 365)) },
   'slow-storage': createFaultScenario(({ save, setMany }) => ({
     save: (key, value) => delayWrite().then(() => save(key, value)),

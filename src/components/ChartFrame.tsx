@@ -5,7 +5,7 @@ import { useAppTheme } from '../hooks/useAppTheme';
 import { buildChartTheme } from '../theme/chartTheme';
 import { spacing } from '../theme/tokens';
 
-export interface ChartLayout {
+interface ChartLayout {
   width: number;
   height: number;
   theme: CartesianChartTheme;

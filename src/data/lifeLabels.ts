@@ -11,7 +11,7 @@ import {
 } from '../utils/timeFormat';
 import { STATE_LABELS, WINDOW_LABELS } from './labels';
 
-export const WORN_OUT_WARNING = 'May be worn out. Read the counter.';
+const WORN_OUT_WARNING = 'May be worn out. Read the counter.';
 export const CLOCK_WARNING = 'Check the device clock';
 export const OVERDUE_WARNING = 'Reading overdue';
 

@@ -95,7 +95,7 @@ export const noteSchema = z.compile(
   z.object({
     id: fieldSchemas.id,
     text: fieldSchemas.noteText,
-    author: fieldSchemas.author,
+    author: fieldSchemas.author.nullish().transform((author) => author ?? ''),
     createdAt: timestampSchema,
   }),
 );

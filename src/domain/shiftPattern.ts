@@ -18,7 +18,7 @@ function formatMinuteOfDay(minuteOfDay: number): string {
 }
 
 /** Returns the end of `shift` as "HH:mm". */
-export function getShiftEnd(shift: Shift): string {
+function getShiftEnd(shift: Shift): string {
   const endMin = parseMinuteOfDay(shift.start) + shift.lengthMin;
   return formatMinuteOfDay(endMin % DAY_MIN);
 }

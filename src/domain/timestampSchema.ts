@@ -4,8 +4,9 @@ const UTC_PATTERN = z.regexes.datetime({ precision: 3 });
 const ISO_PATTERN = z.regexes.datetime({ offset: true });
 
 function convertToUtc(text: string): string {
-  // ISO 8601 also allows "10:20Z", "+0100" and "+01".
+  // Other programs also write a space for "T", "10:20Z", "+0100" and "+01".
   const expandedText = text
+    .replace(' ', 'T')
     .replace(/(T\d\d:\d\d)([Z+-])/, '$1:00$2')
     .replace(/(T.+[+-]\d\d)$/, '$1:00')
     .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');

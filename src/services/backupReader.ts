@@ -1,5 +1,5 @@
 import { get, mapValues, truncate } from 'lodash-es';
-import { z } from 'zod';
+import type { z } from 'zod';
 import {
   backupEnvelopeSchema,
   type ParsedBackup,
@@ -22,7 +22,7 @@ import { groupByKey } from '../utils/recordLists';
 import { sortByKey } from '../utils/sorting';
 
 const RECORDS_PER_BATCH = 2_000;
-const versionSchema = z.object({ schemaVersion: z.number() });
+const MAX_DETAIL_LENGTH = 80;
 
 function parseJson(text: string): unknown {
   // trim() also removes a byte-order mark.
@@ -32,20 +32,24 @@ function parseJson(text: string): unknown {
   }
   try {
     return JSON.parse(json);
-  } catch {
+  } catch (error) {
+    const detail = truncate((error as SyntaxError).message, {
+      length: MAX_DETAIL_LENGTH,
+    });
     throw new UnreadableBackupError(
-      'The file is not valid JSON. It may be damaged or cut short.',
+      `The file is not valid JSON. It may be damaged or cut short. (${detail})`,
     );
   }
 }
 
 function assertSupportedVersion(json: unknown): void {
-  if (!z.validate(versionSchema, json)) {
+  const version: unknown = get(json, 'schemaVersion');
+  if (version === undefined) {
     throw new UnreadableBackupError(
-      'The file is not a Headroom backup: it has no schemaVersion number.',
+      'The file is not a Headroom backup: it has no schemaVersion.',
     );
   }
-  if (json.schemaVersion > SCHEMA_VERSION) {
+  if (typeof version === 'number' && version > SCHEMA_VERSION) {
     throw new UnreadableBackupError(
       'It was made by a newer version of Headroom. Update the app first.',
     );

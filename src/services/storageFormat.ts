@@ -39,8 +39,6 @@ export const CORE_COLLECTIONS = [
 /** In load order: the index of a retired die needs the die's changes. */
 export const HISTORY_COLLECTIONS = ['changes', 'retiredDies', 'notes'] as const;
 
-export type HistoryCollection = (typeof HISTORY_COLLECTIONS)[number];
-
 /** The collections that are loaded at start, one document each. */
 export interface CoreRecords {
   settings: LineSettings;

@@ -1,4 +1,4 @@
-export const fontFamilies = {
+const fontFamilies = {
   heading: 'Bitter-Bold',
   semiBold: 'IBMPlexSans-SemiBold',
   regular: 'IBMPlexSans-Regular',

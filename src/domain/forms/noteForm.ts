@@ -1,6 +1,9 @@
-import type { z } from 'zod';
-import { noteSchema } from '../records';
+import { z } from 'zod';
+import { fieldSchemas } from '../fieldSchemas';
 
-export const noteFormSchema = noteSchema.pick({ text: true, author: true });
+export const noteFormSchema = z.object({
+  text: fieldSchemas.noteText,
+  author: fieldSchemas.author,
+});
 
 export type NoteFields = z.output<typeof noteFormSchema>;
