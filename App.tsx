@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { memoize } from 'lodash-es';
+import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppThemeProvider } from './src/components/AppThemeProvider';
@@ -8,11 +9,15 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { AppStore } from './src/stores/AppStore';
 import type { PlatformAdapters } from './src/types/PlatformAdapters';
 
+// Android remounts the app when it recreates the activity. The store outlives
+// that, because two stores on one storage would overwrite each other's writes.
+const getDependencies = memoize((adapters: PlatformAdapters) => ({
+  adapters,
+  store: new AppStore(adapters),
+}));
+
 export function App({ adapters }: { adapters: PlatformAdapters }): ReactNode {
-  const dependencies = useMemo(
-    () => ({ adapters, store: new AppStore(adapters) }),
-    [adapters],
-  );
+  const dependencies = getDependencies(adapters);
 
   useEffect(() => {
     dependencies.store.loadStartupData();

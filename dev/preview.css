@@ -46,3 +46,8 @@ textarea {
     background-image: url('../src/assets/icon/mark-dark.svg');
   }
 }
+
+/* A native list does not anchor its scroll position to a row. */
+div {
+  overflow-anchor: none;
+}

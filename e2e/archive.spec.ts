@@ -17,21 +17,34 @@ test('filters, searches and deletes with a touch swipe', async ({
   await expect(rows).toHaveCount(9);
 });
 
+test('closes a swiped row when another is swiped', async ({ app, page }) => {
+  const rows = page.getByTestId('archive-row');
+  await app.openScenario('watch');
+  await app.pressControls('Archive');
+
+  await app.swipeLeft(rows.first());
+  await app.swipeLeft(rows.last());
+
+  await expect(app.getControl('Delete HD-0207')).toBeVisible();
+  await expect(app.getControl('Delete HD-0114')).toBeHidden();
+});
+
 test('keeps the scroll position through opening a die and switching tabs', async ({
   app,
   page,
 }) => {
   const list = page.getByTestId('archive-list');
-  const getOffset = () => list.evaluate((element) => element.scrollTop);
   await app.openScenario('demo');
   await app.pressControls('Archive', /^Retired, \d/);
   await app.scrollList(list, 3_000);
-  const expectedOffset = await getOffset();
 
-  await page.mouse.click(200, 500);
+  // A dispatched click does not scroll the row into view first.
+  await page.getByTestId('archive-row').last().dispatchEvent('click');
   await app.pressControls('Back', 'Pulse', 'Archive');
 
-  await expect.poll(getOffset).toBe(expectedOffset);
+  await expect
+    .poll(() => list.evaluate((element) => element.scrollTop))
+    .toBe(3_000);
 });
 
 test('renders a window of 11,000 dies while scrolling and typing', async ({

@@ -57,6 +57,15 @@ test('keeps the counter focused from one die to the next', async ({
   await expect(page.getByRole('textbox', { name: 'Counter' })).toBeFocused();
 });
 
+test('acts once on a double tap', async ({ app }) => {
+  await app.openScenario('demo');
+  await app.pressControls('Reading for HD-2041');
+
+  await app.doubleTapControl('Skip');
+
+  await expect(app.getText(/2 of 7$/)).toBeVisible();
+});
+
 test('scrolls to the first error of a failed submit', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await app.openScenario('watch');

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { FakeClock } from './FakeClock';
 
-// Longer than the history load and the animations, shorter than a toast.
-const FLUSH_DURATION_MS = 100;
+// Longer than the history load and a dialog's delay, shorter than a toast.
+const FLUSH_DURATION_MS = 450;
 
 /** Runs pending promises and short timers, and then those that effects start. */
 export async function flushTasks() {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   formatDecimalInput,
+  groupTypedDigits,
   parseDecimalInput,
   parseIntegerInput,
 } from '../../src/domain/numberInput';
@@ -31,6 +32,27 @@ describe('parseIntegerInput', () => {
       });
     },
   );
+});
+
+describe('groupTypedDigits', () => {
+  it.each([
+    ['2527000', '2,527,000'],
+    ['400,000', '400,000'],
+    ['400 000', '400 000'],
+    ['4,00,000', '4,00,000'],
+    ['12,5', '12,5'],
+  ])('shows the keystrokes %j as %j', (keys, expectedText) => {
+    const text = [...keys].reduce(
+      (previous, key) => groupTypedDigits(previous, previous + key),
+      '',
+    );
+
+    expect(text).toBe(expectedText);
+  });
+
+  it('groups again after a deletion', () => {
+    expect(groupTypedDigits('252,700', '252,70')).toBe('25,270');
+  });
 });
 
 describe('parseDecimalInput', () => {

@@ -179,9 +179,12 @@ describe('empty results', () => {
     expect(screen.getByText(/^Good news/)).toBeOnTheScreen();
   });
 
-  it('qualifies no critical dies while a reading is overdue', async () => {
+  it.each([
+    ['a reading is overdue', '01:00'],
+    ['the clock is behind', '13:00'],
+  ])('qualifies no critical dies while %s', async (_description, clockTime) => {
     await openArchive({
-      dies: [createDie({ createdAt: getTimestamp('01:00') })],
+      dies: [createDie({ createdAt: getTimestamp(clockTime) })],
     });
 
     await pressControls(/^Critical,/);

@@ -5,15 +5,12 @@ import {
   createReading,
 } from '../../test/factories';
 import { renderApp } from '../../test/renderApp';
-import {
-  getControl,
-  listRowCodes,
-  pressControls,
-} from '../../test/userActions';
+import { listRowCodes, pressControls } from '../../test/userActions';
 
 it.each([
   [{ lubeGrade: 1, temperatureC: 80 }, 'Lubrication costs it the most life.'],
   [{ tonnage: 300 }, /the model’s limit: the four factors multiply to ×9.00/],
+  [{ lubeGrade: 2, temperatureC: 75 }, '×1.50'],
 ])('explains the factors of %j', async (setup, expectedText) => {
   await renderApp({ dies: [createDie(setup)] });
 
@@ -66,9 +63,9 @@ describe('on the mixed line', () => {
   });
 
   it('links a die and its predecessor both ways', async () => {
-    await pressControls('Replaced R1');
+    await pressControls('Replaced R1', 'Replaced by C1');
 
-    expect(getControl('Replaced by C1')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'C1' })).toBeOnTheScreen();
   });
 
   it('loads a retired die’s readings when it is opened', async () => {

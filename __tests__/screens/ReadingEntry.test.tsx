@@ -39,9 +39,14 @@ it('previews the strokes added, the strokes left and the risk', async () => {
   }
 });
 
-it('saves an implausible increase after an inline notice', async () => {
+it('questions an implausible increase', async () => {
   await typeCounter('900000');
+
   expect(screen.getByText('Check the digits')).toBeOnTheScreen();
+});
+
+it('does not block an implausible increase', async () => {
+  await typeCounter('900000');
 
   await pressControls('Save reading');
 

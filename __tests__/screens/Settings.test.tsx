@@ -104,12 +104,18 @@ describe('shift pattern', () => {
     ).toBeOnTheScreen();
   });
 
-  it('names overlapping shifts until the overlap is resolved', async () => {
+  it('names overlapping shifts', async () => {
     await fillFields({ Length: '9' });
     await pressControls('Save shifts');
+
     expect(
       screen.getByText('06:00–15:00 overlaps 14:00–22:00.'),
     ).toBeOnTheScreen();
+  });
+
+  it('clears both errors when an overlap is resolved', async () => {
+    await fillFields({ Length: '9' });
+    await pressControls('Save shifts');
 
     await fillFields({ Length: '7' });
 

@@ -234,6 +234,15 @@ it('refuses a backup whose month would exceed the document limit', async () => {
   ).rejects.toBeInstanceOf(UnreadableBackupError);
 });
 
+it('names the retired die whose damaged readings prevent an export', async () => {
+  const context = await createTestStore(createMixedLine());
+  context.storage.values.delete('seed/readings/R1');
+
+  await expect(exportRecords(context)).rejects.toThrow(
+    'the retired die R1 are damaged',
+  );
+});
+
 it('refuses to export a file that import would refuse for its size', async () => {
   const context = await createTestStore(createMixedLine());
   const replacedLimit = jest.replaceProperty(LIMITS, 'backupBytes', 1_000);

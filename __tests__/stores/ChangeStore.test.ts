@@ -52,6 +52,15 @@ it('keeps newDieId when the replacement is deleted', async () => {
   expect(store.records.history.listChanges('C1')).toEqual([change]);
 });
 
+it('refuses a reading from before the replacement was installed', async () => {
+  const { store, change } = await recordChange();
+  const time = new Date(getTimestamp('12:00'));
+
+  await expect(
+    store.readings.addReading(change.newDieId, FINAL_COUNTER, time),
+  ).rejects.toThrow('before the die’s installation');
+});
+
 describe('undoChange', () => {
   it('restores the records from before the change', async () => {
     const context = await createTestStore(createMixedLine());

@@ -50,6 +50,14 @@ it('stores a die whose id is an Object.prototype key', async () => {
   ]);
 });
 
+it('refuses a die whose station no longer exists', async () => {
+  const { store } = await createTestStore();
+
+  await expect(store.dies.createDie(createDieSetup())).rejects.toThrow(
+    'unknown stationId',
+  );
+});
+
 describe('limits', () => {
   it('refuses active die number 501', async () => {
     const { store } = await createTestStore({

@@ -1,4 +1,3 @@
-import { noop } from 'lodash-es';
 import { buildBusyLine } from '../../dev/scenarios/busyLine';
 import {
   createStorage,
@@ -80,10 +79,11 @@ async function runWithFaults(initialLine, action, shouldFail) {
       throw new Error('Injected storage failure');
     }
   };
-  await action(context).catch(noop);
+  const [{ status }] = await Promise.allSettled([action(context)]);
   context.storage.beforeCall = undefined;
   return {
     callCount,
+    status,
     stored: await readStoredRecords(context.storage),
     inMemory: await exportRecords(context),
   };
@@ -114,13 +114,13 @@ describe.each([
       expect(newState).not.toEqual(oldState);
 
       for (let faultIndex = 0; faultIndex < callCount; faultIndex++) {
-        const { stored, inMemory } = await runWithFaults(
+        const { status, stored, inMemory } = await runWithFaults(
           initialLine,
           action,
           createFault(faultIndex),
         );
 
-        expect([oldState, newState]).toContainEqual(stored);
+        expect(stored).toEqual(status === 'fulfilled' ? newState : oldState);
         expect(inMemory).toEqual(stored);
       }
     },

@@ -45,6 +45,22 @@ export class PreviewPage {
     }
   }
 
+  /** Pauses the page's clock, so that a slow machine does not separate the taps. */
+  async doubleTapControl(name: string): Promise<void> {
+    const control = this.getControl(name);
+    await control.tap({ trial: true });
+    const box = await control.evaluate((element) =>
+      element.getBoundingClientRect().toJSON(),
+    );
+    const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    await this.page.clock.pauseAt(
+      await this.page.evaluate(() => Date.now() + 5_000),
+    );
+    await this.page.touchscreen.tap(point.x, point.y);
+    await this.page.touchscreen.tap(point.x, point.y);
+    await this.page.clock.resume();
+  }
+
   async fillFields(textByLabel: Record<string, string>): Promise<void> {
     for (const [name, text] of Object.entries(textByLabel)) {
       await this.page

@@ -77,7 +77,7 @@ export function ActionButton({
     <TouchTarget
       label={accessibleName}
       aria-expanded={isExpanded}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[size], surfaceStyle, style]}
     >
       {icon && !isNarrow && <Icon name={icon} color={color} />}
@@ -107,7 +107,7 @@ export function IconButton({
   return (
     <TouchTarget
       label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, surfaceStyle, style]}
     >
       <Icon name={icon} size="large" color={buttonColors.text} />

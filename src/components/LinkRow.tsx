@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorRole } from '../theme/palettes';
 import { sizes, spacing } from '../theme/tokens';
+import { joinNameParts } from '../utils/text';
 import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { TouchTarget } from './TouchTarget';
@@ -29,8 +30,8 @@ export function LinkRow({
 }: LinkRowProps): ReactNode {
   return (
     <TouchTarget
-      label={[label, description, value].filter(Boolean).join(', ')}
-      onPress={() => onPress()}
+      label={joinNameParts(label, description, value)}
+      onPress={onPress}
       style={styles.row}
     >
       <Row gap="md">

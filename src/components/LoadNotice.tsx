@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useAppStore } from '../hooks/useAppStore';
 import type { LoadStatus } from '../stores/RecordStore';
 import { ActionButton } from './ActionButton';
-import { MessageView } from './MessageView';
 import { Notice } from './Notice';
 
 interface LoadNoticeProps {
@@ -49,26 +48,6 @@ export const HistoryNotice = observer(function HistoryNotice({
       status={records.historyStatus}
       subject={subject}
       onRetry={() => records.loadHistory()}
-    />
-  );
-});
-
-/** Fills a screen that has nothing to show until the history is loaded. */
-export const HistoryMessage = observer(function HistoryMessage(): ReactNode {
-  const { records } = useAppStore();
-  return records.historyStatus === 'failed' ? (
-    <MessageView
-      icon="alert-circle-outline"
-      state="critical"
-      title="History not readable"
-      message="Retired dies and changes could not be read. Pulse and readings still work."
-      action={{ label: 'Try again', onPress: () => records.loadHistory() }}
-    />
-  ) : (
-    <MessageView
-      icon="hourglass-outline"
-      title="Loading history…"
-      message="Retired dies and changes will be here in a moment."
     />
   );
 });

@@ -13,7 +13,7 @@ const TONE_COLORS = {
   neutral: { tint: 'surfaceMuted', text: 'textPrimary' },
 } as const;
 
-export interface NoticeProps {
+interface NoticeProps {
   tone: keyof typeof TONE_COLORS;
   message: string;
   title?: string;

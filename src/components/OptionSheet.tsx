@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { createStyleHook } from '../hooks/useAppTheme';
 import { sizes, spacing } from '../theme/tokens';
+import { joinNameParts } from '../utils/text';
 import { ListCard } from './Card';
 import { Column, Row } from './Flex';
 import { FullScreenModal } from './FullScreenModal';
@@ -46,7 +47,7 @@ export function OptionSheet<Value>({
       <TouchTarget
         key={index}
         role="radio"
-        label={[option.label, option.detail].filter(Boolean).join(', ')}
+        label={joinNameParts(option.label, option.detail)}
         aria-checked={isSelected}
         onPress={() => {
           onSelect(option.value);

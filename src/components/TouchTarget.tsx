@@ -6,17 +6,20 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { useSinglePress } from '../hooks/useSinglePress';
 import { opacity, sizes } from '../theme/tokens';
 
 interface TouchTargetProps extends PressableProps {
   /** The accessible name. It starts with the visible label. */
   label: string;
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: named, at least 48 × 48, with a pressed state. */
 export function TouchTarget({
   label,
+  onPress,
   style,
   ...pressableProps
 }: TouchTargetProps): ReactNode {
@@ -25,6 +28,7 @@ export function TouchTarget({
       role="button"
       aria-label={label}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...useSinglePress(onPress)}
       {...pressableProps}
     />
   );

@@ -30,7 +30,7 @@ export function ImplausibleIncreaseNotice({
       <Notice
         tone="warning"
         title="Check the digits"
-        message={`${formatCount(preview.addedStrokes, 'stroke')} is more than this station can run since the last reading.`}
+        message={`${formatCount(preview.addedStrokes, 'stroke')} is more than this station can have run in that time.`}
       />
     )
   );

@@ -3,6 +3,7 @@ import type { DieLife, DieSnapshot } from '../domain/dieLife';
 import type { Reading } from '../domain/records';
 import type { DisplayState } from '../theme/stateAppearance';
 import { formatCount, formatInteger } from '../utils/numberFormat';
+import { joinNameParts } from '../utils/text';
 import {
   formatAge,
   formatCoarseDuration,
@@ -67,7 +68,7 @@ export function formatLastReading(
 
 /** Returns the accessible name of an active die's row. */
 export function formatDieSummary({ die, station, life }: DieSnapshot): string {
-  return [
+  return joinNameParts(
     die.code,
     STATE_LABELS[getDisplayState(life)],
     `${formatCount(life.remaining, 'stroke')} left`,
@@ -75,7 +76,5 @@ export function formatDieSummary({ die, station, life }: DieSnapshot): string {
     station.name,
     getReadingWarning(life),
     life.mayBeWornOut && WORN_OUT_WARNING,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  );
 }

@@ -9,7 +9,7 @@ export const DIE_STATES: readonly DieState[] = [
   'retired',
 ];
 
-export interface ArchiveQuery {
+interface ArchiveQuery {
   searchText: string;
   /** Null selects every station. */
   stationId: string | null;

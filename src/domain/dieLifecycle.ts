@@ -1,4 +1,4 @@
-import { omit } from 'lodash-es';
+import { findLast, omit } from 'lodash-es';
 import { calculateConsumedEq } from './consumption';
 import { LIMITS } from './limits';
 import type { Change, Die, DieSetup, Reading, RetiredDie } from './records';
@@ -55,7 +55,7 @@ export function appendActiveDie(activeDies: readonly Die[], die: Die): Die[] {
 export function findReplacingChange(
   changes: readonly Change[],
 ): Change | undefined {
-  return changes.find((change) => change.newDieId !== null);
+  return findLast(changes, (change) => change.newDieId !== null);
 }
 
 /** Returns the achieved life of `die` in percent, rounded down. */

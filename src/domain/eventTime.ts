@@ -10,21 +10,33 @@ import { UserFacingError } from './UserFacingError';
 export class EventTimeError extends UserFacingError {}
 
 /** The record that a new reading or change must not precede. */
-export interface LowerBound {
+interface LowerBound {
   timestamp: string;
   description: string;
 }
 
+function createInstallationBound(timestamp: string): LowerBound {
+  return { timestamp, description: 'the die’s installation' };
+}
+
+/**
+ * A first reading is bounded only by `installingChange`: a die that was entered
+ * by hand may have been running before its record was created.
+ */
 export function getReadingLowerBound(
   readings: readonly Reading[],
+  installingChange?: Change,
 ): LowerBound | undefined {
   const latest = readings.at(-1);
-  return (
-    latest && {
-      timestamp: latest.takenAt,
-      description: `the latest reading of ${formatInteger(latest.counter)}`,
-    }
-  );
+  if (!latest) {
+    return (
+      installingChange && createInstallationBound(installingChange.changedAt)
+    );
+  }
+  return {
+    timestamp: latest.takenAt,
+    description: `the latest reading of ${formatInteger(latest.counter)}`,
+  };
 }
 
 export function getChangeLowerBound(
@@ -33,7 +45,7 @@ export function getChangeLowerBound(
   previousChange: Change | undefined,
 ): LowerBound | undefined {
   const bounds = compact([
-    { timestamp: die.createdAt, description: 'the die’s installation' },
+    createInstallationBound(die.createdAt),
     previousChange && {
       timestamp: previousChange.changedAt,
       description: 'the previous change',

@@ -73,3 +73,20 @@ export function formatDecimalInput(value: number): string {
   }
   return AMBIGUOUS_PATTERN.test(mantissa) ? `${mantissa}0` : mantissa;
 }
+
+/**
+ * Adds thousands separators after a keystroke that adds a digit or deletes a
+ * character. Pasted text and the user's own separators stay as they are.
+ */
+export function groupTypedDigits(previousText: string, text: string): string {
+  const groupDigits = (digits: string): string =>
+    digits.replace(/,/g, '').replace(/\B(?=(\d{3})+$)/g, ',');
+  const countCommas = (digits: string): number => digits.split(',').length - 1;
+
+  const shouldGroup =
+    /^[1-9][\d,]*$/.test(text) &&
+    Math.abs(text.length - previousText.length) === 1 &&
+    countCommas(text) <= countCommas(previousText) &&
+    previousText === groupDigits(previousText);
+  return shouldGroup ? groupDigits(text) : text;
+}

@@ -2,8 +2,9 @@ import { formatInteger } from '../utils/numberFormat';
 import { MINUTE_MS } from '../utils/timeUnits';
 import { calculateAddedStrokes } from './consumption';
 import { calculateDieLife, type DieLife, type DieLifeInput } from './dieLife';
+import { getReadingLowerBound } from './eventTime';
 import { LIMITS } from './limits';
-import type { Die, Reading, Station } from './records';
+import type { Change, Die, Reading, Station } from './records';
 import { isAtMost } from './tolerance';
 import { UserFacingError } from './UserFacingError';
 import { calculateWearFactors } from './wearFactors';
@@ -45,13 +46,13 @@ export function appendReading(
   return [...readings, buildReading(die, newReading)];
 }
 
-/** Returns the strokes that `station` can run between `previous` and `time`. */
+/** Returns the strokes that `station` can run from `startTime` to `time`. */
 function calculatePlausibleIncrease(
   station: Station,
-  previous: Reading,
+  startTime: string,
   time: Date,
 ): number {
-  const elapsedMs = time.getTime() - Date.parse(previous.takenAt);
+  const elapsedMs = time.getTime() - Date.parse(startTime);
   return (station.strokesPerMin * Math.max(0, elapsedMs)) / MINUTE_MS;
 }
 
@@ -67,7 +68,10 @@ export function findRolloverStrokes(
 ): number | null {
   const modulus = 10 ** String(previous.counter).length;
   const strokes = modulus - previous.counter + counter;
-  return isAtMost(strokes, calculatePlausibleIncrease(station, previous, time))
+  return isAtMost(
+    strokes,
+    calculatePlausibleIncrease(station, previous.takenAt, time),
+  )
     ? strokes
     : null;
 }
@@ -77,6 +81,7 @@ export function previewReading(
   input: DieLifeInput,
   entry: CounterEntry,
   time: Date,
+  installingChange?: Change,
 ): ReadingPreview | null {
   const { die, station, readings } = input;
   const previous = readings.at(-1);
@@ -87,8 +92,9 @@ export function previewReading(
 
   const takenAt = time.toISOString();
   const reading = buildReading(die, { ...entry, id: 'preview', takenAt });
-  const plausibleIncrease = previous
-    ? calculatePlausibleIncrease(station, previous, time)
+  const lowerBound = getReadingLowerBound(readings, installingChange);
+  const plausibleIncrease = lowerBound
+    ? calculatePlausibleIncrease(station, lowerBound.timestamp, time)
     : Infinity;
   return {
     addedStrokes,

@@ -24,7 +24,7 @@ export interface WearConditions {
   temperatureC: number;
 }
 
-export interface WearFactors extends Record<FactorName, number> {
+interface WearFactors extends Record<FactorName, number> {
   /** The product of the four factors. */
   product: number;
   /** W: `product`, clamped to MIN_WEAR_FACTOR..MAX_WEAR_FACTOR. */

@@ -5,7 +5,6 @@ import {
   UnreadableBackupError,
 } from '../domain/backupFormat';
 import type { ExportMethod } from '../stores/BackupStore';
-import type { ExportOutcome } from '../types/PlatformAdapters';
 import type { ProgressListener } from '../utils/batches';
 import { formatCount, formatInteger } from '../utils/numberFormat';
 import { joinList } from '../utils/text';
@@ -57,33 +56,30 @@ export function useBackupActions(): BackupActions {
   const runWithProgress = (action: () => Promise<unknown>): Promise<void> =>
     runAction(() => action().finally(() => feedback.setProgress(null)));
 
-  // The iOS share sheet does not always report its outcome, so the finished
-  // progress dialog can be closed by hand.
-  const deliverFile = (method: ExportMethod): Promise<ExportOutcome> =>
-    new Promise((resolve, reject) => {
+  /** Resolves to true when the file was delivered. */
+  const exportRecords = (method: ExportMethod): Promise<boolean> =>
+    new Promise((resolve) => {
       const onProgress: ProgressListener = (fraction) =>
         feedback.setProgress({
           title: 'Exporting backup',
           fraction,
-          onClose: fraction === 1 ? () => resolve('cancelled') : undefined,
+          // The iOS share sheet does not always report its outcome.
+          onClose: fraction === 1 ? () => resolve(false) : undefined,
         });
       onProgress(0);
-      backup.exportRecords(method, onProgress).then(resolve, reject);
+      backup.exportRecords(method, onProgress).then(
+        (outcome) => {
+          if (outcome === 'completed') {
+            feedback.showSuccess('Backup exported');
+          }
+          resolve(outcome === 'completed');
+        },
+        (error) => {
+          feedback.showError(error, EXPORT_FAILURE_TEXT);
+          resolve(false);
+        },
+      );
     });
-
-  /** Resolves to true when the file was delivered. */
-  const exportRecords = async (method: ExportMethod): Promise<boolean> => {
-    try {
-      const isCompleted = (await deliverFile(method)) === 'completed';
-      if (isCompleted) {
-        feedback.showSuccess('Backup exported');
-      }
-      return isCompleted;
-    } catch (error) {
-      feedback.showError(error, EXPORT_FAILURE_TEXT);
-      return false;
-    }
-  };
 
   const confirmReplacement = async ({
     exportedAt,
@@ -138,6 +134,7 @@ export function useBackupActions(): BackupActions {
     });
 
     if (choice === 'erase') {
+      feedback.setProgress({ title: 'Erasing', fraction: 0 });
       await backup.eraseAll();
       archive.resetFilters();
       feedback.showSuccess('All data erased');

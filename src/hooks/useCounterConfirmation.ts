@@ -32,27 +32,30 @@ export function useCounterConfirmation(): CounterConfirmer {
     const restart: CounterEntry = { counter, segmentStart: true };
     const counterText = formatInteger(counter);
     const paragraphs = [
-      `${counterText} is lower than the last reading of ${formatInteger(previous.counter)}.`,
+      `${counterText} is lower than the last reading of ${formatInteger(previous.counter)}. Check what you typed.`,
       strokes === null
         ? `Confirming continues from ${counterText}. No strokes are added.`
-        : `If the counter ran past its maximum, the die made ${formatCount(strokes, 'stroke')}. If it was reset, confirm the rollover: no strokes are added.`,
+        : `If the counter ran past its maximum, the die made ${formatCount(strokes, 'stroke')}. If it was reset, no strokes are added.`,
       'If the last reading was a typing error, cancel and delete it on the die’s page.',
     ];
-    const label = 'Confirm rollover';
 
     return feedback.requestChoice<CounterEntry>({
       title: 'Counter rollover?',
       message: paragraphs.join('\n\n'),
       choices:
         strokes === null
-          ? [{ label, value: restart, variant: 'primary' }]
+          ? [{ label: 'Confirm rollover', value: restart, variant: 'outline' }]
           : [
               {
                 label: `Count ${formatCount(strokes, 'stroke')}`,
                 value: { ...restart, rolloverStrokes: strokes },
                 variant: 'primary',
               },
-              { label, value: restart, variant: 'outline' },
+              {
+                label: 'Confirm without strokes',
+                value: restart,
+                variant: 'outline',
+              },
             ],
     });
   };

@@ -67,7 +67,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, isLandscapePhone, scale }) => ({
   bar: {
     borderTopWidth: borderWidth.thin,
     borderColor: colors.border,
@@ -77,8 +77,10 @@ const useStyles = createStyleHook(({ colors }) => ({
   tab: {
     flex: 1,
     alignItems: 'center',
-    gap: spacing.xxs,
-    maxWidth: columnWidths.tab,
+    flexDirection: isLandscapePhone ? 'row' : 'column',
+    rowGap: spacing.xxs,
+    columnGap: spacing.sm,
+    maxWidth: columnWidths.tab * scale,
     paddingVertical: spacing.sm,
   },
   indicator: {

@@ -33,7 +33,27 @@ function isRecordKey(key: string): boolean {
   return key !== MANIFEST_KEY && key !== PREFERENCES_KEY;
 }
 
-function assertStationsExist({ activeDies, stations }: CoreRecords): void {
+export class UnreadableReadingsError extends Error {
+  constructor(readonly dieId: string) {
+    super(`The readings document of dieId ${dieId} is missing or invalid`);
+  }
+}
+
+function parseReadings(
+  dieId: string,
+  text: string | null | undefined,
+): Reading[] {
+  try {
+    return documentParsers.readings(text);
+  } catch {
+    throw new UnreadableReadingsError(dieId);
+  }
+}
+
+export function assertStationsExist({
+  activeDies,
+  stations,
+}: Pick<CoreRecords, 'activeDies' | 'stations'>): void {
   for (const { id, stationId } of activeDies) {
     if (!stations.some((station) => station.id === stationId)) {
       throw new Error(`Die ${id} has the unknown stationId ${stationId}`);
@@ -84,10 +104,7 @@ export class RecordRepository {
       dieIds.map((dieId) => ['readings', dieId]),
     );
     return new Map(
-      dieIds.map((dieId, index) => [
-        dieId,
-        documentParsers.readings(texts[index]),
-      ]),
+      dieIds.map((dieId, index) => [dieId, parseReadings(dieId, texts[index])]),
     );
   }
 

@@ -12,6 +12,7 @@ import { countUtf8Bytes } from '../utils/text';
 import { KEYS_PER_BATCH } from './RecordRepository';
 
 const RECORDS_PER_CHUNK = 2_000;
+const DIE_PROGRESS_SHARE = 0.95;
 
 interface BackupSource extends Omit<LineRecords, 'readingsByDieId'> {
   loadReadings: (dieIds: string[]) => Promise<Map<string, Reading[]>>;
@@ -66,7 +67,7 @@ export async function buildBackupFile(
     source.dies,
     KEYS_PER_BATCH,
     serializeDies,
-    onProgress,
+    (fraction) => onProgress(fraction * DIE_PROGRESS_SHARE),
   );
 
   const chunks = [
@@ -83,6 +84,7 @@ export async function buildBackupFile(
       `The backup would pass the ${LIMITS.backupBytes / 1e6} MB that can be imported. Delete old retired dies first.`,
     );
   }
+  onProgress(1);
   const name = `headroom-backup-${dayjs(now).format('YYYY-MM-DD-HHmm')}.json`;
   return { name, chunks };
 }

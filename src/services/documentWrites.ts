@@ -14,7 +14,7 @@ import {
   serializeDocument,
 } from './storageFormat';
 
-export type DocumentWrite = [key: string, data: unknown];
+type DocumentWrite = [key: string, data: unknown];
 
 export function listDocumentWrites(
   manifest: Manifest,

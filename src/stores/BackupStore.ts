@@ -7,9 +7,12 @@ import {
 import { omitStoredTotals } from '../domain/dieLifecycle';
 import { listOldestFirst } from '../domain/monthlyRecords';
 import { DEFAULT_PREFERENCES } from '../domain/preferences';
+import type { Reading } from '../domain/records';
+import { UserFacingError } from '../domain/UserFacingError';
 import { parseBackup, readBackupText } from '../services/backupReader';
 import { buildBackupFile } from '../services/backupWriter';
 import { buildFullUpdate } from '../services/documentWrites';
+import { UnreadableReadingsError } from '../services/RecordRepository';
 import { DocumentTooLargeError } from '../services/storageFormat';
 import type {
   BackupFiles,
@@ -108,6 +111,23 @@ export class BackupStore {
     await this.files.deleteCachedExport().catch(noop);
   }
 
+  private async loadReadings(
+    dieIds: string[],
+  ): Promise<Map<string, Reading[]>> {
+    try {
+      return await this.records.loadReadings(dieIds);
+    } catch (error) {
+      const die =
+        error instanceof UnreadableReadingsError &&
+        this.records.history.findRetiredDie(error.dieId);
+      throw die
+        ? new UserFacingError(
+            `The readings of the retired die ${die.code} are damaged. Delete that die to export the rest.`,
+          )
+        : error;
+    }
+  }
+
   private buildFile(
     now: Date,
     onProgress: ProgressListener,
@@ -121,7 +141,7 @@ export class BackupStore {
         dies: retiredDies.map(omitStoredTotals).concat(activeDies),
         changes: listOldestFirst(history.changes),
         notes: listOldestFirst(history.notes),
-        loadReadings: (dieIds) => this.records.loadReadings(dieIds),
+        loadReadings: (dieIds) => this.loadReadings(dieIds),
       },
       now,
       onProgress,

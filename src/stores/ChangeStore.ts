@@ -6,7 +6,6 @@ import {
   buildActiveDie,
   buildReactivatedDie,
   buildRetiredDie,
-  findActivationConflict,
 } from '../domain/dieLifecycle';
 import { getChangeLowerBound, resolveEventTime } from '../domain/eventTime';
 import {
@@ -59,14 +58,13 @@ export class ChangeStore {
     );
   }
 
-  /** Returns the reason why `change` cannot be undone, if any. */
+  /** Returns the later record that rules out undoing `change`, as a message. */
   findUndoConflict({ id, dieId, newDieId }: Change): string | undefined {
-    const { activeDies, history } = this.records;
+    const { history } = this.records;
     if (history.listChanges(dieId).at(-1)?.id !== id) {
       return 'Only a die’s latest change can be undone.';
     }
-    const oldDie = history.findRetiredDie(dieId);
-    if (newDieId === null || !oldDie) {
+    if (newDieId === null) {
       return undefined;
     }
     const isReplacementUsed =
@@ -74,7 +72,7 @@ export class ChangeStore {
       history.listChanges(newDieId).length > 0;
     return isReplacementUsed
       ? 'The die that replaced it already has a reading or a change.'
-      : findActivationConflict(oldDie.code, excludeById(activeDies, newDieId));
+      : undefined;
   }
 
   undoChange(change: Change): Promise<void> {

@@ -1,6 +1,7 @@
 import { without } from 'lodash-es';
 import { makeAutoObservable, observableRef } from 'mobx';
 import { UserFacingError } from '../domain/UserFacingError';
+import { logFailure } from '../utils/logFailure';
 
 export interface ToastMessage {
   text: string;
@@ -59,6 +60,7 @@ export class FeedbackStore {
     error: unknown,
     fallbackText = 'Could not save. Nothing was changed. Check the device’s free space and try again.',
   ): void {
+    logFailure('Action', error);
     const text =
       error instanceof UserFacingError ? error.message : fallbackText;
     this.toast = { text, kind: 'error' };

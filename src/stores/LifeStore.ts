@@ -71,7 +71,8 @@ export class LifeStore {
     time: Date | null,
   ): ReadingPreview | null {
     const input = { ...snapshot, ...this.getCalendarInput() };
-    return previewReading(input, entry, time ?? input.now);
+    const change = this.records.history.findInstallingChange(snapshot.die.id);
+    return previewReading(input, entry, time ?? input.now, change);
   }
 
   private getCalendarInput(): Pick<DieLifeInput, 'shifts' | 'now'> {

@@ -6,7 +6,7 @@ import { getById } from '../utils/recordLists';
 import type { ClockStore } from './ClockStore';
 import type { RecordStore } from './RecordStore';
 
-/** Adds and deletes readings. Neither action needs the history. */
+/** Adds and deletes readings. Neither action waits for the history. */
 export class ReadingStore {
   constructor(
     private readonly records: RecordStore,
@@ -25,7 +25,10 @@ export class ReadingStore {
       const readings = this.records.getReadings(dieId);
       const takenAt = resolveEventTime(
         time,
-        getReadingLowerBound(readings),
+        getReadingLowerBound(
+          readings,
+          this.records.history.findInstallingChange(dieId),
+        ),
         this.clock.getNow(),
       );
       const reading = { id: this.createId(), ...entry, takenAt };

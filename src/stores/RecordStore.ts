@@ -13,12 +13,16 @@ import type {
   Station,
 } from '../domain/records';
 import { UserFacingError } from '../domain/UserFacingError';
-import type { RecordRepository } from '../services/RecordRepository';
+import {
+  assertStationsExist,
+  type RecordRepository,
+} from '../services/RecordRepository';
 import {
   EMPTY_CORE_RECORDS,
   type RecordUpdate,
 } from '../services/storageFormat';
 import type { ProgressListener } from '../utils/batches';
+import { logFailure } from '../utils/logFailure';
 import { HistoryIndex } from './HistoryIndex';
 
 export type LoadStatus = 'loading' | 'ready' | 'failed';
@@ -61,7 +65,7 @@ export class RecordStore {
   async loadCore(): Promise<void> {
     const core = await this.runExclusive(() =>
       this.repository.loadCore(),
-    ).catch(() => null);
+    ).catch((error) => logFailure('loadCore', error));
     runInAction(() => {
       this.applyUpdate(core ?? {});
       this.status = core ? 'ready' : 'failed';
@@ -118,6 +122,8 @@ export class RecordStore {
   runTransaction(buildUpdate: UpdateBuilder): Promise<void> {
     return this.runExclusive(async () => {
       const update = await buildUpdate();
+      const { activeDies = this.activeDies, stations = this.stations } = update;
+      assertStationsExist({ activeDies, stations });
       await this.repository.commitUpdate(update);
       runInAction(() => this.applyUpdate(update));
     });
@@ -157,7 +163,8 @@ export class RecordStore {
         this.history = history;
         this.historyStatus = 'ready';
       });
-    } catch {
+    } catch (error) {
+      logFailure('loadHistory', error);
       runInAction(() => {
         this.historyStatus = 'failed';
       });

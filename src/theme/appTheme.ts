@@ -20,6 +20,7 @@ export interface AppTheme {
   isWide: boolean;
   isExtraWide: boolean;
   isShort: boolean;
+  isLandscapePhone: boolean;
 }
 
 interface ThemeInput {
@@ -56,5 +57,6 @@ export function buildTheme({
     isWide: scaledWidth >= breakpoints.wide,
     isExtraWide: scaledWidth >= breakpoints.extraWide,
     isShort: height / scale < breakpoints.short,
+    isLandscapePhone: height < breakpoints.landscapePhone && width > height,
   };
 }

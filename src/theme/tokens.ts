@@ -5,7 +5,6 @@ export const spacing = {
   md: 12,
   lg: 16,
   xl: 24,
-  xxl: 32,
 };
 
 export const radius = {
@@ -38,8 +37,9 @@ export const iconSizes = {
 
 export const barHeights = { thin: 4, medium: 6, thick: 8, hero: 12 };
 
-/** Window widths, and the height `short`, at the standard text size. */
+/** Two window heights and three widths, at the standard text size. */
 export const breakpoints = {
+  landscapePhone: 500,
   short: 700,
   narrow: 340,
   wide: 700,

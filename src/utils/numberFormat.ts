@@ -14,9 +14,10 @@ export function formatDecimal(value: number): string {
   return decimalFormat.format(value);
 }
 
-/** Formats 1.369 as "×1.37". */
-export function formatFactor(factor: number): string {
-  return `×${factor.toFixed(2)}`;
+/** Formats 1.495 as "×1.50", also when floating point makes it 1.4949…. */
+export function formatFactor(factor: number, prefix = '×'): string {
+  const hundredths = Math.round(Number((factor * 100).toPrecision(12)));
+  return `${prefix}${(hundredths / 100).toFixed(2)}`;
 }
 
 /** Formats (2, 'die') as "2 dies". */

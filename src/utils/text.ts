@@ -3,6 +3,13 @@ export function joinDetails(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Joins the non-empty `parts` of an accessible name. */
+export function joinNameParts(
+  ...parts: (string | false | undefined)[]
+): string {
+  return parts.filter(Boolean).join(', ');
+}
+
 /** Joins `items` as "a, b and c". */
 export function joinList(
   items: readonly string[],

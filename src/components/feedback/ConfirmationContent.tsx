@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { OpenDialog } from '../../stores/FeedbackStore';
 import { spacing } from '../../theme/tokens';
@@ -6,6 +6,9 @@ import { ActionButton } from '../ActionButton';
 import { ListCard } from '../Card';
 import { Column, Row } from '../Flex';
 import { Typography } from '../Typography';
+
+// A repeated tap or click must not answer a question before it can be read.
+const INPUT_DELAY_MS = 400;
 
 interface ConfirmationContentProps {
   dialog: OpenDialog;
@@ -38,11 +41,19 @@ export function ConfirmationContent({
   dialog,
   onClose,
 }: ConfirmationContentProps): ReactNode {
+  const [isInputBlocked, setIsInputBlocked] = useState(true);
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => setIsInputBlocked(false),
+      INPUT_DELAY_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, []);
   return (
     <>
       <Typography color="textSecondary">{dialog.message}</Typography>
       {dialog.table && <DialogTable rows={dialog.table} />}
-      <Column gap="sm">
+      <Column gap="sm" style={isInputBlocked && styles.blocked}>
         {dialog.choices.map(({ label, variant }, index) => (
           <ActionButton
             key={label}
@@ -63,6 +74,7 @@ export function ConfirmationContent({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  blocked: { pointerEvents: 'none' },
   nameCell: { flex: 1.2 },
   valueCell: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { Platform, type TextInputProps } from 'react-native';
+import { groupTypedDigits } from '../../domain/numberInput';
 import { SecondaryText } from '../Typography';
 import { FieldFrame } from './FieldFrame';
 import { InputBox, type InputBoxProps } from './InputBox';
@@ -17,6 +18,8 @@ interface TextFieldProps<Values extends FieldValues, Output>
   extends FieldBinding<Values, Output, string>, InputBoxProps {
   hint?: string;
   isLabelHidden?: boolean;
+  /** Returns the text to keep after an edit from `previousText` to `text`. */
+  formatEdit?: (previousText: string, text: string) => string;
   /** The field that the keyboard's Next key focuses. */
   nextName?: FieldPath<Values>;
 }
@@ -27,6 +30,7 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   hint,
   isLabelHidden,
+  formatEdit,
   nextName,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
@@ -52,7 +56,9 @@ export function TextField<Values extends FieldValues, Output>({
       <InputBox
         ref={inputRef}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={(text) =>
+          field.onChange(formatEdit?.(form.getValues(name), text) ?? text)
+        }
         onKeyboardShown={scrollToField}
         isInvalid={error !== undefined}
         accessibilityHint={error ?? hint}
@@ -75,6 +81,7 @@ export function NumberField<Values extends FieldValues, Output>({
   return (
     <TextField
       keyboardType={KEYBOARD_TYPES[kind]}
+      formatEdit={kind === 'integer' ? groupTypedDigits : undefined}
       trailing={unit !== undefined && <SecondaryText>{unit}</SecondaryText>}
       {...fieldProps}
     />

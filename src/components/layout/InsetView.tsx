@@ -13,12 +13,14 @@ export function InsetView({
   children,
 }: PropsWithChildren<{ background: ColorRole }>): ReactNode {
   const { colors } = useAppTheme();
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, left, right, bottom } = useSafeAreaInsets();
   const margins = { marginTop: top, marginLeft: left, marginRight: right };
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // Lets the keyboard cover the BottomInset.
+      keyboardVerticalOffset={-bottom}
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
       <View style={[styles.fill, margins]}>{children}</View>

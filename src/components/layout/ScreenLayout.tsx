@@ -7,6 +7,7 @@ import { IconButton } from '../ActionButton';
 import { FeedbackHost } from '../feedback/FeedbackHost';
 import { Column, Row } from '../Flex';
 import { SecondaryText, Typography } from '../Typography';
+import { InlineFooter } from './InlineFooter';
 import { BottomInset, InsetView } from './InsetView';
 import { type ContentWidth, useContentStyle } from './useContentStyle';
 
@@ -42,7 +43,7 @@ export function TabLayout({
   return (
     <InsetView background="background">
       <Row gap="md" style={[useContentStyle('full'), styles.tabHeader]}>
-        <Column fill>
+        <Column fill style={styles.tabTitles}>
           <Typography variant="title">{title}</Typography>
           <SecondaryText>{subtitle}</SecondaryText>
         </Column>
@@ -62,7 +63,7 @@ export function StackLayout({
   children,
 }: PropsWithChildren<StackLayoutProps>): ReactNode {
   const navigation = useNavigation();
-  const { isNarrow } = useAppTheme();
+  const { isNarrow, isLandscapePhone } = useAppTheme();
   const styles = useStyles();
   const contentStyle = useContentStyle(width);
 
@@ -84,9 +85,10 @@ export function StackLayout({
           </Typography>
         </Column>
         {action}
+        {isLandscapePhone && <InlineFooter>{footer}</InlineFooter>}
       </Row>
       <ScreenContent>{children}</ScreenContent>
-      {footer ? (
+      {footer && !isLandscapePhone ? (
         <View style={styles.footer}>
           <View style={contentStyle}>{footer}</View>
           <BottomInset />
@@ -98,8 +100,16 @@ export function StackLayout({
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  tabHeader: { paddingVertical: spacing.md },
+const useStyles = createStyleHook(({ colors, isLandscapePhone }) => ({
+  tabHeader: { paddingVertical: isLandscapePhone ? spacing.sm : spacing.md },
+  tabTitles: isLandscapePhone
+    ? {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: spacing.md,
+      }
+    : {},
   stackHeader: { paddingVertical: spacing.sm },
   backButton: { marginLeft: -spacing.md },
   footer: {

@@ -1,12 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { createStyleHook, useAppTheme } from '../../hooks/useAppTheme';
+import { useSinglePress } from '../../hooks/useSinglePress';
 import { borderWidth, radius, sizes, spacing } from '../../theme/tokens';
 import { IconButton } from '../ActionButton';
 import { EntranceView } from '../EntranceView';
 import { FeedbackHost } from '../feedback/FeedbackHost';
 import { Column, Row } from '../Flex';
 import { SecondaryText, Typography } from '../Typography';
+import { InlineFooter } from './InlineFooter';
 import { BottomInset, InsetView } from './InsetView';
 import { ScrollBody } from './ScrollBody';
 
@@ -28,7 +30,7 @@ export function SheetLayout({
   onClose,
   children,
 }: PropsWithChildren<SheetLayoutProps>): ReactNode {
-  const { isNarrow } = useAppTheme();
+  const { isNarrow, isLandscapePhone } = useAppTheme();
   const styles = useStyles();
   const subtitleText = subtitle ? (
     <SecondaryText>{subtitle}</SecondaryText>
@@ -39,7 +41,7 @@ export function SheetLayout({
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        {...useSinglePress(onClose)}
         style={StyleSheet.absoluteFill}
       />
       <EntranceView onAccessibilityEscape={onClose} style={styles.sheet}>
@@ -52,6 +54,7 @@ export function SheetLayout({
               {!isNarrow && subtitleText}
             </Column>
             {action}
+            {isLandscapePhone && <InlineFooter>{footer}</InlineFooter>}
             <IconButton
               label="Close"
               icon="close"
@@ -62,7 +65,9 @@ export function SheetLayout({
           {isNarrow && subtitleText}
         </View>
         <ScrollBody>{children}</ScrollBody>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer && !isLandscapePhone ? (
+          <View style={styles.footer}>{footer}</View>
+        ) : null}
         <BottomInset />
       </EntranceView>
       <FeedbackHost toastEdge="top" />
@@ -70,29 +75,31 @@ export function SheetLayout({
   );
 }
 
-const useStyles = createStyleHook(({ colors, screenMargin }) => ({
-  sheet: {
-    flexShrink: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.formWidth,
-    maxHeight: '96%',
-    marginTop: 'auto',
-    borderWidth: borderWidth.thin,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.background,
-  },
-  header: {
-    paddingHorizontal: screenMargin,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.md,
-  },
-  footer: {
-    paddingHorizontal: screenMargin,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
-  },
-}));
+const useStyles = createStyleHook(
+  ({ colors, screenMargin, isLandscapePhone }) => ({
+    sheet: {
+      flexShrink: 1,
+      alignSelf: 'center',
+      width: '100%',
+      maxWidth: isLandscapePhone ? undefined : sizes.formWidth,
+      maxHeight: '96%',
+      marginTop: 'auto',
+      borderWidth: borderWidth.thin,
+      borderBottomWidth: 0,
+      borderColor: colors.border,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.background,
+    },
+    header: {
+      paddingHorizontal: screenMargin,
+      paddingTop: isLandscapePhone ? spacing.sm : spacing.lg,
+      paddingBottom: isLandscapePhone ? spacing.xs : spacing.md,
+    },
+    footer: {
+      paddingHorizontal: screenMargin,
+      paddingTop: spacing.xs,
+      paddingBottom: spacing.lg,
+    },
+  }),
+);

@@ -28,7 +28,7 @@ type NewDieValues = DieFormValues & { isNewDie: boolean };
 
 export type ChangeFormValues = z.input<typeof changeInputSchema> & NewDieValues;
 
-export type ChangeFormOutput = z.output<typeof changeInputSchema> & {
+type ChangeFormOutput = z.output<typeof changeInputSchema> & {
   newDie: DieSetup | null;
 };
 

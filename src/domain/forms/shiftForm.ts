@@ -37,7 +37,7 @@ export const shiftPatternFormSchema = z.object({
   }),
 });
 
-export type ShiftFormValues = z.input<typeof shiftInputSchema>;
+type ShiftFormValues = z.input<typeof shiftInputSchema>;
 export type ShiftPatternFormValues = z.input<typeof shiftPatternFormSchema>;
 
 export function getShiftFormValues(shift: Shift): ShiftFormValues {

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { HistoryMessage } from '../../components/LoadNotice';
+import { HistoryStatusView } from '../../components/HistoryStatusView';
 import { MessageView } from '../../components/MessageView';
 import { STATE_LABELS } from '../../data/labels';
+import { CLOCK_WARNING } from '../../data/lifeLabels';
 import type { DieState } from '../../domain/archiveEntries';
 import { type ArchiveMatches, DIE_STATES } from '../../domain/archiveFilter';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -92,7 +93,7 @@ const EmptySelectionMessage = observer(
       variant: 'outline',
       onPress: () => archive.resetFilters(),
     } as const;
-    const { overdueCount } = life.lineStatus;
+    const { overdueCount, isClockBehind } = life.lineStatus;
     if (!states.includes('critical')) {
       return (
         <MessageView
@@ -103,12 +104,15 @@ const EmptySelectionMessage = observer(
         />
       );
     }
-    return overdueCount > 0 ? (
+    const advice = isClockBehind
+      ? CLOCK_WARNING
+      : `Take the ${formatCount(overdueCount, 'overdue reading')}`;
+    return overdueCount > 0 || isClockBehind ? (
       <MessageView
         icon="time-outline"
         state="watch"
         title={title}
-        message={`That is as of the last readings. Take the ${formatCount(overdueCount, 'overdue reading')} to be sure.`}
+        message={`That is as of the last readings. ${advice} to be sure.`}
         action={action}
       />
     ) : (
@@ -137,7 +141,7 @@ export const ArchiveEmptyMessage = observer(
       selectedStates.includes('retired');
 
     if (needsHistory && records.historyStatus !== 'ready') {
-      return <HistoryMessage />;
+      return <HistoryStatusView />;
     }
     if (archive.totalCount === 0) {
       return (

@@ -62,7 +62,7 @@ export const ArchiveFilters = observer(function ArchiveFilters({
   resultCount,
 }: ArchiveFiltersProps): ReactNode {
   const { archive, stations, records } = useAppStore();
-  const { isNarrow } = useAppTheme();
+  const { isNarrow, isLandscapePhone } = useAppTheme();
   const stationOptions: SheetOption<string | null>[] = [
     { value: null, label: 'All stations' },
     ...stations.sortedStations.map(({ id, name }) => ({
@@ -73,26 +73,32 @@ export const ArchiveFilters = observer(function ArchiveFilters({
 
   return (
     <Column gap="xxs" style={styles.filters}>
-      <InputBox
-        label={SEARCH_LABEL}
-        placeholder={isNarrow ? 'Search dies' : SEARCH_LABEL}
-        icon="search-outline"
-        autoCapitalize="none"
-        returnKeyType="search"
-        value={archive.searchText}
-        onChangeText={(text) => archive.setSearchText(text)}
-        trailing={
-          archive.searchText !== '' && (
-            <IconButton
-              label="Erase search text"
-              icon="close-circle-outline"
-              onPress={() => archive.setSearchText('')}
-              style={styles.eraseButton}
-            />
-          )
-        }
-      />
-      <StateChips countByState={countByState} />
+      <View style={[styles.controls, isLandscapePhone && styles.sideBySide]}>
+        <Column fill={isLandscapePhone} justify="center">
+          <InputBox
+            label={SEARCH_LABEL}
+            placeholder={isNarrow ? 'Search dies' : SEARCH_LABEL}
+            icon="search-outline"
+            autoCapitalize="none"
+            returnKeyType="search"
+            value={archive.searchText}
+            onChangeText={(text) => archive.setSearchText(text)}
+            trailing={
+              archive.searchText !== '' && (
+                <IconButton
+                  label="Erase search text"
+                  icon="close-circle-outline"
+                  onPress={() => archive.setSearchText('')}
+                  style={styles.eraseButton}
+                />
+              )
+            }
+          />
+        </Column>
+        <Column fill={isLandscapePhone}>
+          <StateChips countByState={countByState} />
+        </Column>
+      </View>
       <Row wrap justify="space-between" style={styles.toolbar}>
         {archive.isFiltered ? (
           <Row gap="xs">
@@ -138,6 +144,8 @@ export const ArchiveFilters = observer(function ArchiveFilters({
 
 const styles = StyleSheet.create({
   filters: { paddingBottom: spacing.xxs },
+  controls: { gap: spacing.sm + spacing.xxs },
+  sideBySide: { flexDirection: 'row' },
   eraseButton: { marginRight: -spacing.md },
   toolbar: { paddingHorizontal: spacing.xs },
   link: { textDecorationLine: 'underline' },

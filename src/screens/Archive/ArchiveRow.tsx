@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, type RefObject, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { CardSegment } from '../../components/Card';
@@ -18,10 +18,14 @@ import { formatEntry } from './formatEntry';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
+type SwipeState = 'closed' | 'opening' | 'open';
+
 interface ArchiveRowProps {
   entry: ArchiveEntry;
   isFirst: boolean;
   isLast: boolean;
+  /** The row that was swiped last. Only one row is open at a time. */
+  swipedRowRef: RefObject<Swipeable | null>;
 }
 
 /** A die that opens on a tap and reveals Delete on a swipe to the left. */
@@ -29,20 +33,29 @@ export const ArchiveRow = observer(function ArchiveRow({
   entry,
   isFirst,
   isLast,
+  swipedRowRef,
 }: ArchiveRowProps): ReactNode {
   const { stations, clock } = useAppStore();
   const navigation = useNavigation();
   const styles = useStyles();
   const deleteDie = useDieDeletion();
   const swipeableRef = useRef<Swipeable>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  const [swipeState, setSwipeState] = useState<SwipeState>('closed');
   const stationName = stations.findStation(entry.stationId)?.name;
   const texts = formatEntry(entry, stationName, clock.getNow());
 
+  const handleSwipeStart = (): void => {
+    if (swipedRowRef.current !== swipeableRef.current) {
+      swipedRowRef.current?.close();
+    }
+    swipedRowRef.current = swipeableRef.current;
+    setSwipeState('opening');
+  };
+
   const handlePress = (): void => {
-    if (isSwiped) {
+    if (swipeState === 'open') {
       swipeableRef.current?.close();
-    } else {
+    } else if (swipeState === 'closed') {
       navigation.navigate('DieDetail', { dieId: entry.die.id });
     }
   };
@@ -54,7 +67,7 @@ export const ArchiveRow = observer(function ArchiveRow({
 
   const renderDeleteAction = (): ReactNode => (
     <View style={styles.actionArea}>
-      {isSwiped && (
+      {swipeState !== 'closed' && (
         <TouchTarget
           label={`Delete ${entry.die.code}`}
           onPress={requestDeletion}
@@ -77,8 +90,9 @@ export const ArchiveRow = observer(function ArchiveRow({
         touchAction="pan-y"
         useNativeAnimations={HAS_NATIVE_ANIMATIONS}
         renderRightActions={renderDeleteAction}
-        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-        onSwipeableClose={() => setIsSwiped(false)}
+        onSwipeableOpenStartDrag={handleSwipeStart}
+        onSwipeableOpen={() => setSwipeState('open')}
+        onSwipeableClose={() => setSwipeState('closed')}
         childrenContainerStyle={styles.foreground}
       >
         <TouchTarget

@@ -45,7 +45,7 @@ export function ArchiveRowContent({
   const figure = (
     <Typography
       variant={isWide ? 'dieCode' : 'bodyStrong'}
-      style={styles.rigid}
+      style={styles.noShrink}
     >
       {texts.figure} <SecondaryText>{texts.figureLabel}</SecondaryText>
     </Typography>
@@ -101,7 +101,7 @@ export function ArchiveRowContent({
       </View>
       <View style={styles.line}>
         <SecondaryText numberOfLines={2}>{description}</SecondaryText>
-        <SecondaryText style={styles.rigid}>
+        <SecondaryText style={styles.noShrink}>
           {joinDetails(...details)}
         </SecondaryText>
       </View>
@@ -130,6 +130,6 @@ const useStyles = createStyleHook(({ isNarrow }) => ({
         gap: spacing.sm,
       },
   identity: { flexShrink: 1 },
-  rigid: { flexShrink: 0 },
+  noShrink: { flexShrink: 0 },
   bar: { paddingVertical: spacing.xxs },
 }));

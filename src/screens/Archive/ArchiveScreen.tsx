@@ -2,6 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
+import type { Swipeable } from 'react-native-gesture-handler';
 import { IconButton } from '../../components/ActionButton';
 import { TabLayout } from '../../components/layout/ScreenLayout';
 import {
@@ -10,7 +11,7 @@ import {
 } from '../../components/layout/useContentStyle';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useFocusedValue } from '../../hooks/useFocusedValue';
+import { useFocusedValue } from '../../hooks/useRetainedValue';
 import { formatInteger } from '../../utils/numberFormat';
 import { joinDetails } from '../../utils/text';
 import { ArchiveEmptyMessage } from './ArchiveEmptyMessage';
@@ -37,6 +38,12 @@ export const ArchiveScreen = observer(function ArchiveScreen(): ReactNode {
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchText, selectedStates, stationId, order]);
+
+  const swipedRowRef = useRef<Swipeable>(null);
+  useEffect(
+    () => navigation.addListener('blur', () => swipedRowRef.current?.close()),
+    [navigation],
+  );
 
   // On a short screen the filters scroll away, to leave room for the rows.
   const filters = archive.totalCount > 0 && (
@@ -69,6 +76,7 @@ export const ArchiveScreen = observer(function ArchiveScreen(): ReactNode {
         renderItem={({ item, index }) => (
           <ArchiveRow
             entry={item}
+            swipedRowRef={swipedRowRef}
             isFirst={index === 0 && !isWide}
             isLast={index === entries.length - 1}
           />

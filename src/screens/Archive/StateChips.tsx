@@ -74,7 +74,6 @@ const useStyles = createStyleHook(({ colors, isNarrow }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    marginTop: spacing.sm,
     marginBottom: isNarrow ? spacing.sm : 0,
   },
   // The 'auto' basis gives a five-digit count the width that it needs.

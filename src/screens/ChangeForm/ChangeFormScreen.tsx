@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { upperFirst } from 'lodash-es';
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { ActionButton } from '../../components/ActionButton';
 import { EventTimeField } from '../../components/form/DateTimeField';
@@ -21,6 +21,7 @@ import { useCounterConfirmation } from '../../hooks/useCounterConfirmation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useReadingPreview } from '../../hooks/useReadingPreview';
+import { useRetainedValue } from '../../hooks/useRetainedValue';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatCount, formatInteger } from '../../utils/numberFormat';
 import { excludeById } from '../../utils/recordLists';
@@ -32,9 +33,11 @@ export const ChangeFormScreen = observer(function ChangeFormScreen({
   route,
   navigation,
 }: ScreenProps<'ChangeForm'>): ReactNode {
-  const { life, changes, records, clock } = useAppStore();
-  // Captured once, because saving retires the die while the form is still shown.
-  const [snapshot] = useState(() => life.getSnapshot(route.params.dieId));
+  const { life, dies, changes, records, clock } = useAppStore();
+  const { dieId } = route.params;
+  // Saving retires the die while the form is still shown.
+  const isActive = dies.findDie(dieId)?.status === 'active';
+  const snapshot = useRetainedValue(isActive, () => life.getSnapshot(dieId));
   const { die } = snapshot;
   const otherDies = excludeById(records.activeDies, die.id);
 
@@ -60,7 +63,7 @@ export const ChangeFormScreen = observer(function ChangeFormScreen({
       if (typedEntry && !finalCounter) {
         return;
       }
-      await changes.recordChange({ ...output, dieId: die.id, finalCounter });
+      await changes.recordChange({ ...output, dieId, finalCounter });
       closeSavedForm('Change recorded', () =>
         navigation.popTo('Tabs', { screen: 'Pulse' }),
       );

@@ -108,6 +108,7 @@ export const LifecycleActions = observer(function LifecycleActions({
 const useStyles = createStyleHook(({ isWide, scale }) => ({
   mainActions: {
     alignSelf: 'flex-end',
+    maxWidth: '100%',
     width: isWide ? columnWidths.footerActions * scale : '100%',
   },
 }));

@@ -94,7 +94,8 @@ export function FactorCard({ die }: { die: Die }): ReactNode {
           </Typography>
         </Row>
         <SecondaryText variant="caption">
-          Each stroke counts as {factors.combined.toFixed(2)} nominal strokes.
+          Each stroke counts as {formatFactor(factors.combined, '')} nominal
+          strokes.
           {factors.product !== factors.combined &&
             ` That is the model’s limit: the four factors multiply to ${formatFactor(factors.product)}.`}
         </SecondaryText>

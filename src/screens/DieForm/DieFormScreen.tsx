@@ -11,6 +11,7 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { TextField } from '../../components/form/TextField';
 import { StackLayout } from '../../components/layout/ScreenLayout';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Notice } from '../../components/Notice';
 import {
   createDieFormSchema,
   getDieFormValues,
@@ -76,6 +77,14 @@ export const DieFormScreen = observer(function DieFormScreen({
             <StationField isLocked={die && dies.isStationLocked(die.id)} />
           </FieldRow>
           <DieSetupFields />
+          {die && records.countReadings(die.id) > 0 && (
+            <Notice
+              tone="neutral"
+              icon="information-circle-outline"
+              title="Earlier readings keep their factor"
+              message="If you are correcting a mistake, delete those readings afterwards and enter the counter again."
+            />
+          )}
         </ScrollBody>
       </StackLayout>
     </FormProvider>

@@ -10,12 +10,11 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import type { ColorRole } from '../../theme/palettes';
 import { barHeights, chartHeights, radius, spacing } from '../../theme/tokens';
 import { formatCompact, formatInteger } from '../../utils/numberFormat';
+import { chooseBarLayout } from './barLayout';
 
 const TITLE = 'Achieved life against nominal';
-// Widths in multiples of the axis font size.
-const CHARACTER_WIDTH = 0.5;
-const AXIS_AND_PADDING_WIDTH = 6;
-const MIN_GROUP_WIDTH = 1.5;
+// In multiples of the axis font size.
+const HORIZONTAL_GROUP_HEIGHT = 3;
 
 interface AchievedLifeCardProps {
   rows: StationInsight[];
@@ -49,13 +48,13 @@ export function AchievedLifeCard({
     averageLife ? [{ name: station.name, ...averageLife }] : [],
   );
 
-  const plotWidth = cardWidth / fontSize - AXIS_AND_PADDING_WIDTH;
-  const visibleCount = Math.floor(plotWidth / MIN_GROUP_WIDTH);
-  const isNumbered =
-    cardWidth > 0 &&
-    bars.some(
-      ({ name }) => name.length * CHARACTER_WIDTH > plotWidth / bars.length,
-    );
+  const { names, visibleCount } = chooseBarLayout(
+    bars.map(({ name }) => name),
+    cardWidth,
+    fontSize,
+  );
+  const isNumbered = names === 'key';
+  const isHorizontal = names === 'beside';
   const summary = bars.map(
     (bar) =>
       `${bar.name}: ${formatInteger(bar.achievedEq)} of ${formatInteger(bar.nominalStrokes)} strokes`,
@@ -80,7 +79,11 @@ export function AchievedLifeCard({
           </Row>
           <ChartFrame
             label={summary.join('. ')}
-            height={chartHeights.bar}
+            height={
+              isHorizontal
+                ? (bars.length + 2) * HORIZONTAL_GROUP_HEIGHT * fontSize
+                : chartHeights.bar
+            }
             renderChart={(layout) => (
               <BarChart
                 {...layout}
@@ -91,7 +94,8 @@ export function AchievedLifeCard({
                 barRadius={radius.mark}
                 yTickCount={3}
                 labelStrategy="show"
-                scrollable={bars.length > visibleCount}
+                orientation={isHorizontal ? 'horizontal' : 'vertical'}
+                scrollable={!isHorizontal && bars.length > visibleCount}
                 visiblePoints={visibleCount}
                 formatXLabel={(name, index) =>
                   String(isNumbered ? index + 1 : name)

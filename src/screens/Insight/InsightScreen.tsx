@@ -1,19 +1,19 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { HistoryStatusView } from '../../components/HistoryStatusView';
 import { TabLayout } from '../../components/layout/ScreenLayout';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { HistoryMessage } from '../../components/LoadNotice';
 import { MessageView } from '../../components/MessageView';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { type Insight, INSIGHT_PERIODS } from '../../domain/insight';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useFocusedValue } from '../../hooks/useFocusedValue';
+import { useFocusedValue } from '../../hooks/useRetainedValue';
 import { columnWidths } from '../../theme/tokens';
 import { formatDayAndTime } from '../../utils/timeFormat';
 import { InsightReport } from './InsightReport';
-import { formatAverageLife } from './stationMetrics';
+import { formatAverageLife, hasComparableLives } from './stationMetrics';
 
 const PERIOD_OPTIONS = INSIGHT_PERIODS.map((days) => ({
   value: days,
@@ -25,7 +25,7 @@ function formatFinding({ lowestLife, stations }: Insight): string {
     return 'Die life and changes, station by station';
   }
   const { name } = lowestLife.station;
-  return stations.filter((row) => row.averageLife).length > 1
+  return hasComparableLives(stations)
     ? `${name} gets the least life from its dies`
     : `${name} gets ${formatAverageLife(lowestLife)} of nominal life from its dies`;
 }
@@ -33,7 +33,7 @@ function formatFinding({ lowestLife, stations }: Insight): string {
 const InsightEmptyMessage = observer(function InsightEmptyMessage(): ReactNode {
   const { insight, records, clock } = useAppStore();
   if (records.historyStatus !== 'ready') {
-    return <HistoryMessage />;
+    return <HistoryStatusView />;
   }
   return insight.latestChange ? (
     <MessageView

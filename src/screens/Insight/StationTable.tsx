@@ -7,6 +7,7 @@ import { createStyleHook, useAppTheme } from '../../hooks/useAppTheme';
 import { borderWidth, spacing } from '../../theme/tokens';
 import {
   AVERAGE_LIFE_METRIC,
+  hasComparableLives,
   hasLongNames,
   STATION_METRICS,
 } from './stationMetrics';
@@ -42,7 +43,7 @@ export function StationTable({ report }: { report: Insight }): ReactNode {
       <View style={[styles.metrics, !isStacked && styles.inlineMetrics]}>
         {STATION_METRICS.map((metric) => {
           const isLowest =
-            stations.length > 1 &&
+            hasComparableLives(stations) &&
             row === lowestLife &&
             metric === AVERAGE_LIFE_METRIC;
           return (

@@ -41,6 +41,10 @@ export const STATION_METRICS: StationMetric[] = [
   },
 ];
 
+export function hasComparableLives(rows: StationInsight[]): boolean {
+  return rows.filter((row) => row.averageLife).length > 1;
+}
+
 /** Whether a name is too long to stand beside its figures on a phone. */
 export function hasLongNames(rows: StationInsight[]): boolean {
   return rows.some(

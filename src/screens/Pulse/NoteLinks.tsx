@@ -62,10 +62,12 @@ export const HandoverNote = observer(function HandoverNote(): ReactNode {
     >
       <Row>
         <Icon name="chatbox-ellipses-outline" />
-        <Typography variant="bodySmall" numberOfLines={2}>
-          {note.text}
-          <SecondaryText>{`  ${byline}`}</SecondaryText>
-        </Typography>
+        <Row wrap style={styles.noteTexts}>
+          <Typography variant="bodySmall" numberOfLines={2}>
+            {note.text}
+          </Typography>
+          <SecondaryText>{byline}</SecondaryText>
+        </Row>
       </Row>
     </TouchTarget>
   );
@@ -84,6 +86,7 @@ const useStyles = createStyleHook(({ colors, isWide }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.primary,
   },
+  noteTexts: { flexShrink: 1 },
   note: isWide
     ? { maxWidth: '45%', marginRight: spacing.sm }
     : {

@@ -65,6 +65,7 @@ export const PulseScreen = observer(function PulseScreen(): ReactNode {
         data={snapshots}
         keyExtractor={({ die }) => die.id}
         renderItem={renderRow}
+        removeClippedSubviews={false}
         contentContainerStyle={useScrollContentStyle('full')}
         ListHeaderComponent={
           <>

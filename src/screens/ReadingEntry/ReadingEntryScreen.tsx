@@ -37,8 +37,8 @@ export const ReadingEntryScreen = observer(function ReadingEntryScreen({
       ? listReadingSequence(life.snapshots, dieId)
       : [dieId],
   );
-  const position = sequence.indexOf(dieId) + 1;
-  const nextDieId = sequence[position];
+  const dieIndex = sequence.indexOf(dieId);
+  const nextDieId = sequence[dieIndex + 1];
   const hasSeveralDies = sequence.length > 1;
   const snapshot = life.getSnapshot(dieId);
   const savedText = `Reading saved for ${snapshot.die.code}`;
@@ -53,11 +53,15 @@ export const ReadingEntryScreen = observer(function ReadingEntryScreen({
     form.formState.isDirty,
   );
   const confirmCounter = useCounterConfirmation();
+  // One guard for all three buttons, so none acts while another is saving.
   const runAction = useGuardedAction();
 
   const showDie = (id: string): void => {
     setDieId(id);
-    form.reset(EMPTY_READING_FORM, { keepFieldsRef: true });
+    form.reset(
+      { ...EMPTY_READING_FORM, time: form.getValues('time') },
+      { keepFieldsRef: true },
+    );
     form.setFocus('counter');
   };
 
@@ -71,6 +75,7 @@ export const ReadingEntryScreen = observer(function ReadingEntryScreen({
     };
     const entry = await confirmCounter(snapshot, typedEntry, output.time);
     if (!entry) {
+      form.setFocus('counter');
       return;
     }
     await readings.addReading(dieId, entry, output.time);
@@ -105,7 +110,7 @@ export const ReadingEntryScreen = observer(function ReadingEntryScreen({
           {' · '}
           {joinDetails(
             snapshot.station.name,
-            hasSeveralDies && `${position} of ${sequence.length}`,
+            hasSeveralDies && `${dieIndex + 1} of ${sequence.length}`,
           )}
         </>
       }

@@ -30,6 +30,7 @@ export const ReadingHistoryScreen = observer(function ReadingHistoryScreen({
         data={steps}
         keyExtractor={({ reading }) => reading.id}
         initialNumToRender={20}
+        removeClippedSubviews={false}
         contentContainerStyle={useScrollContentStyle('form')}
         renderItem={({ item, index }) => (
           <CardSegment
