@@ -161,6 +161,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'insight-table': ['demo', 'Insight', scrollToText(/^Average life counts/)],
   'insight-empty-period': ['healthy', 'Insight'],
   'insight-one-station': ['healthy', 'Insight', '365 days'],
+  'insight-six-stations': ['busy', 'Insight'],
   'insight-long-names': ['edge-cases', 'Insight'],
   'insight-long-names-table': [
     'edge-cases',

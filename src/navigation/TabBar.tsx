@@ -80,7 +80,7 @@ const useStyles = createStyleHook(({ colors, isLandscapePhone, scale }) => ({
     flexDirection: isLandscapePhone ? 'row' : 'column',
     rowGap: spacing.xxs,
     columnGap: spacing.sm,
-    maxWidth: columnWidths.tab * scale,
+    maxWidth: isLandscapePhone ? undefined : columnWidths.tab * scale,
     paddingVertical: spacing.sm,
   },
   indicator: {

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
 
 /**
  * Holds the footer inside the header row. Above the keyboard of a phone in
@@ -9,4 +10,6 @@ export function InlineFooter({ children }: PropsWithChildren): ReactNode {
   return children ? <View style={styles.footer}>{children}</View> : null;
 }
 
-const styles = StyleSheet.create({ footer: { width: '50%' } });
+const styles = StyleSheet.create({
+  footer: { width: '50%', marginLeft: spacing.sm },
+});

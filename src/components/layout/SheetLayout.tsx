@@ -64,7 +64,9 @@ export function SheetLayout({
           </Row>
           {isNarrow && subtitleText}
         </View>
-        <ScrollBody>{children}</ScrollBody>
+        <ScrollBody width={isLandscapePhone ? 'full' : 'form'}>
+          {children}
+        </ScrollBody>
         {footer && !isLandscapePhone ? (
           <View style={styles.footer}>{footer}</View>
         ) : null}
