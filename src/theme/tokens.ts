@@ -55,7 +55,7 @@ export const columnWidths = {
   riskChip: 108,
   rowLabel: 104,
   readingButton: 120,
-  field: 136,
+  field: 150,
   tab: 140,
   figure: 118,
   largeFigure: 150,

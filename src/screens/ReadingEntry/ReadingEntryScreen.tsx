@@ -58,10 +58,7 @@ export const ReadingEntryScreen = observer(function ReadingEntryScreen({
 
   const showDie = (id: string): void => {
     setDieId(id);
-    form.reset(
-      { ...EMPTY_READING_FORM, time: form.getValues('time') },
-      { keepFieldsRef: true },
-    );
+    form.reset(EMPTY_READING_FORM, { keepFieldsRef: true });
     form.setFocus('counter');
   };
 
