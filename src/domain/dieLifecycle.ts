@@ -37,7 +37,7 @@ export function buildReactivatedDie(die: RetiredDie): Die {
 }
 
 /** Returns the reason why a die with `code` cannot join `activeDies`, if any. */
-export function findActivationConflict(
+function findActivationConflict(
   code: string,
   activeDies: readonly Die[],
 ): string | undefined {

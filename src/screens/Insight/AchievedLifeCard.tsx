@@ -15,6 +15,8 @@ import { chooseBarLayout } from './barLayout';
 const TITLE = 'Achieved life against nominal';
 // In multiples of the axis font size.
 const HORIZONTAL_GROUP_HEIGHT = 3;
+// Keeps the last label of a horizontal axis from being clipped.
+const AXIS_OVERSHOOT = 1.08;
 
 interface AchievedLifeCardProps {
   rows: StationInsight[];
@@ -55,6 +57,9 @@ export function AchievedLifeCard({
   );
   const isNumbered = names === 'key';
   const isHorizontal = names === 'beside';
+  const maxStrokes = Math.max(
+    ...bars.flatMap((bar) => [bar.achievedEq, bar.nominalStrokes]),
+  );
   const summary = bars.map(
     (bar) =>
       `${bar.name}: ${formatInteger(bar.achievedEq)} of ${formatInteger(bar.nominalStrokes)} strokes`,
@@ -92,7 +97,10 @@ export function AchievedLifeCard({
                 yKeys={['achievedEq', 'nominalStrokes']}
                 legend={false}
                 barRadius={radius.mark}
-                yTickCount={3}
+                yDomain={
+                  isHorizontal ? [0, maxStrokes * AXIS_OVERSHOOT] : undefined
+                }
+                yTickCount={isHorizontal ? 2 : 3}
                 labelStrategy="show"
                 orientation={isHorizontal ? 'horizontal' : 'vertical'}
                 scrollable={!isHorizontal && bars.length > visibleCount}

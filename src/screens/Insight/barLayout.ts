@@ -2,6 +2,7 @@
 const CHARACTER_WIDTH = 0.5;
 const AXIS_AND_PADDING_WIDTH = 6;
 const MIN_GROUP_WIDTH = 1.5;
+const MIN_BAR_AREA_WIDTH = 12;
 const MAX_SIDE_LABEL_SHARE = 0.45;
 
 interface BarLayout {
@@ -30,6 +31,8 @@ export function chooseBarLayout(
   if (cardWidth === 0 || nameWidth <= plotWidth / names.length) {
     return { names: 'below', visibleCount };
   }
-  const fitsBeside = nameWidth <= totalWidth * MAX_SIDE_LABEL_SHARE;
+  const fitsBeside =
+    nameWidth <= totalWidth * MAX_SIDE_LABEL_SHARE &&
+    totalWidth - nameWidth >= MIN_BAR_AREA_WIDTH;
   return { names: fitsBeside ? 'beside' : 'key', visibleCount };
 }
